@@ -51,3 +51,6 @@ export const PAGE_SIZE = { default: 50, max: 200 } as const;
 
 /** How many reports one bulk action takes. */
 export const MAX_BULK_REPORTS = 200;
+
+/** With the global ones, a municipality's categories always fit one page of the largest size. */
+export const MAX_OWN_CATEGORIES = 150;

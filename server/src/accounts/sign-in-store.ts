@@ -1,0 +1,67 @@
+import { sql } from "kysely";
+import type { Database } from "../database/connect";
+import type { Account, SessionRow, SignInCodeRow } from "../database/tables";
+
+export interface SignInStore {
+  /** The codes of one address or client. Holds off other callers until the transaction ends. */
+  lockCodes(by: "emailHash" | "clientHash", hash: string): Promise<SignInCodeRow[]>;
+  addCode(code: SignInCodeRow): Promise<void>;
+  setTriesLeft(id: string, triesLeft: number): Promise<void>;
+  removeCodes(by: "id" | "emailHash", value: string): Promise<void>;
+  addSession(session: SessionRow): Promise<void>;
+  findSession(tokenHash: string): Promise<(Account & { lastUsedAt: string }) | undefined>;
+  touchSession(tokenHash: string, lastUsedAt: string): Promise<void>;
+  removeSession(tokenHash: string): Promise<void>;
+  removeOlderThan(limits: { codes: string; sessions: string }): Promise<void>;
+}
+
+export function sqlSignInStore(db: Database): SignInStore {
+  return {
+    async lockCodes(by, hash) {
+      await sql`SELECT pg_advisory_xact_lock(hashtextextended(${hash}, 0))`.execute(db);
+      return db.selectFrom("signInCodes").selectAll().where(by, "=", hash).execute();
+    },
+
+    async addCode(code) {
+      await db.insertInto("signInCodes").values(code).execute();
+    },
+
+    async setTriesLeft(id, triesLeft) {
+      await db.updateTable("signInCodes").set({ triesLeft }).where("id", "=", id).execute();
+    },
+
+    async removeCodes(by, value) {
+      await db.deleteFrom("signInCodes").where(by, "=", value).execute();
+    },
+
+    async addSession(session) {
+      await db.insertInto("sessions").values(session).execute();
+    },
+
+    findSession: (tokenHash) =>
+      db
+        .selectFrom("sessions")
+        .innerJoin("users", "users.id", "sessions.userId")
+        .selectAll("users")
+        .select("lastUsedAt")
+        .where("tokenHash", "=", tokenHash)
+        .executeTakeFirst(),
+
+    async touchSession(tokenHash, lastUsedAt) {
+      await db
+        .updateTable("sessions")
+        .set({ lastUsedAt })
+        .where("tokenHash", "=", tokenHash)
+        .execute();
+    },
+
+    async removeSession(tokenHash) {
+      await db.deleteFrom("sessions").where("tokenHash", "=", tokenHash).execute();
+    },
+
+    async removeOlderThan({ codes, sessions }) {
+      await db.deleteFrom("signInCodes").where("createdAt", "<", codes).execute();
+      await db.deleteFrom("sessions").where("lastUsedAt", "<", sessions).execute();
+    },
+  };
+}

@@ -1,0 +1,74 @@
+import { userInfo } from "node:os";
+import { SECOND_MS } from "@townmend/core";
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from "kysely";
+import pg from "pg";
+import { unavailable } from "../refusal";
+import type { Tables } from "./tables";
+
+export type Database = Kysely<Tables>;
+
+// As psql does, connect as the system user where the address names none.
+pg.defaults.user ??= userInfo().username;
+
+const { builtins, getTypeParser } = pg.types;
+const parseInstant = getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
+const types = new pg.TypeOverrides();
+types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseInstant(text).toISOString());
+types.setTypeParser(builtins.DATE, String);
+types.setTypeParser(builtins.INT8, Number);
+
+const MAX_PREPARED_STATEMENTS = 500;
+const statementNames = new Map<string, string>();
+
+/** A named statement is planned once per connection, and planning is most of a small query's cost. */
+function statementName(text: string): string | undefined {
+  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
+    statementNames.set(text, `townmend_${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+/** SQLSTATE classes: connection lost, out of resources, shut down or cancelled, system error. */
+const OUTAGE = /^(08|53|57|58)/;
+
+function raiseOutage(cause: unknown): never {
+  throw unavailable("The database", cause);
+}
+
+function preparingClient(client: pg.PoolClient): PostgresPoolClient {
+  const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+    client.query({ name: statementName(text), text, values }).catch((error: unknown) => {
+      if (error instanceof pg.DatabaseError && !OUTAGE.test(error.code ?? "")) throw error;
+      raiseOutage(error);
+    });
+  // Kysely's type also has a form that takes a cursor, which nothing here uses.
+  return {
+    query: query as unknown as PostgresPoolClient["query"],
+    release: () => client.release(),
+  };
+}
+
+/** Opens a pool. An unreachable database shows as an `unavailable` refusal with the cause. */
+export function connect(databaseUrl: string, options: pg.PoolConfig = {}): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 5 * SECOND_MS,
+    idleTimeoutMillis: 300 * SECOND_MS,
+    keepAlive: true,
+    types,
+    ...options,
+  });
+  // A lost connection fails its next query and leaves the pool. Unheard, it would end the process.
+  const ignore = (): void => {};
+  pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
+
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({
+      pool: {
+        connect: () => pool.connect().then(preparingClient, raiseOutage),
+        end: () => pool.end(),
+      },
+    }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

@@ -1,0 +1,69 @@
+import { sql, type RawBuilder } from "kysely";
+import pg from "pg";
+import type { Database } from "../database/connect";
+import { Refusal } from "../refusal";
+
+/** All that a case system may do. Row-level security narrows it to one municipality. */
+const PRIVILEGES = [
+  "SELECT ON my_municipality, reports, status_events, messages, categories",
+  "SELECT (id, display_name, role, municipality_id) ON users",
+  "INSERT (report_id, to_status, by_user_id, note) ON status_events",
+  "INSERT (id, report_id, author_id, author_role, body) ON messages",
+];
+
+// Not sql.id, which would put a role's name into snake case like a column's.
+const quoted = (role: string): RawBuilder<unknown> => sql.raw(pg.escapeIdentifier(role));
+
+async function findRole(db: Database, role: string): Promise<{ unconfined: boolean } | undefined> {
+  const { rows } = await sql<{ unconfined: boolean }>`
+    SELECT rolbypassrls
+      OR pg_has_role(oid, (SELECT relowner FROM pg_class WHERE oid = 'reports'::regclass), 'MEMBER')
+      OR pg_has_role(oid, 'pg_read_all_data', 'MEMBER')
+      OR pg_has_role(oid, 'pg_write_all_data', 'MEMBER') AS unconfined
+    FROM pg_roles WHERE rolname = ${role}
+  `.execute(db);
+  return rows[0];
+}
+
+/** Gives an existing database role the SQL interface to one municipality, in place of any other. */
+export function grantCaseSystem(
+  db: Database,
+  roleName: string,
+  municipalityId: string,
+): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    const role = await findRole(trx, roleName);
+    if (!role)
+      throw new Refusal(
+        "not_found",
+        `The database has no role “${roleName}”. Create it first with CREATE ROLE.`,
+      );
+    if (role.unconfined) {
+      throw new Refusal(
+        "invalid",
+        `The role “${roleName}” has rights beyond one municipality. Use a plain role.`,
+      );
+    }
+    await trx
+      .insertInto("caseSystemRoles")
+      .values({ roleName, municipalityId })
+      .onConflict((conflict) => conflict.column("roleName").doUpdateSet({ municipalityId }))
+      .execute();
+    for (const privilege of PRIVILEGES)
+      await sql`GRANT ${sql.raw(privilege)} TO ${quoted(roleName)}`.execute(trx);
+  });
+}
+
+export function revokeCaseSystem(db: Database, roleName: string): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    const { numDeletedRows } = await trx
+      .deleteFrom("caseSystemRoles")
+      .where("roleName", "=", roleName)
+      .executeTakeFirstOrThrow();
+    if (!numDeletedRows)
+      throw new Refusal("not_found", `The role “${roleName}” is no case system.`);
+    if (!(await findRole(trx, roleName))) return;
+    for (const privilege of PRIVILEGES)
+      await sql`REVOKE ${sql.raw(privilege)} FROM ${quoted(roleName)}`.execute(trx);
+  });
+}

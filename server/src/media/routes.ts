@@ -1,0 +1,95 @@
+import multipart from "@fastify/multipart";
+import {
+  PHOTO,
+  photoKeySchema,
+  photoQuerySchema,
+  SECOND_MS,
+  uploadedPhotoSchema,
+} from "@townmend/core";
+import type { FastifyRequest } from "fastify";
+import { z } from "zod";
+import { accountOfSession } from "../accounts/sessions";
+import { bearerToken, callerOf } from "../http/access";
+import { fileReply, type Api } from "../http/api";
+import { repeatWhileListening } from "../http/jobs";
+import type { Parts } from "../parts";
+import { Refusal, unavailable } from "../refusal";
+import {
+  readPhoto,
+  requireUploadQuota,
+  requireVisiblePhoto,
+  storePhoto,
+  sweepPhotos,
+} from "./service";
+
+const malformedUpload = (): Refusal =>
+  new Refusal("invalid", "photo: Send one JPEG as the multipart field “photo”.");
+
+/** Spools the upload to a temporary file, so that photos waiting their turn hold no memory. */
+async function receiveUpload(request: FastifyRequest): Promise<string> {
+  const { files } = await request.saveRequestFiles().catch((error: NodeJS.ErrnoException) => {
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
+      throw new Refusal("too_large", `The photo is larger than ${PHOTO.maxBytes / 2 ** 20} MB.`);
+    }
+    throw error.syscall ? unavailable("Uploading", error) : malformedUpload();
+  });
+  const photo = files.find(({ fieldname }) => fieldname === "photo");
+  if (!photo) throw malformedUpload();
+  return photo.filepath;
+}
+
+export function mediaRoutes(api: Api, parts: Parts): void {
+  repeatWhileListening(api, 10 * SECOND_MS, () => sweepPhotos(parts));
+
+  api.register(async (uploads: Api) => {
+    await uploads.register(multipart, {
+      limits: { fileSize: PHOTO.maxBytes, files: 1, fields: 5, fieldSize: 1024 },
+    });
+    uploads.post(
+      "/media",
+      {
+        config: { access: "citizen" },
+        schema: {
+          summary: "Upload a photo for a report",
+          consumes: ["multipart/form-data"],
+          body: z.object({ photo: z.file().mime("image/jpeg") }),
+          response: { 201: uploadedPhotoSchema },
+        },
+        // The schema above describes the body. It is a stream, which the handler checks.
+        validatorCompiler: () => () => true,
+      },
+      async (request, reply) => {
+        await requireUploadQuota(parts, callerOf(request));
+        const path = await receiveUpload(request);
+        return reply.code(201).send(await storePhoto(parts, callerOf(request), path));
+      },
+    );
+  });
+
+  api.get(
+    "/media/:photoKey",
+    {
+      config: { access: "anyone" },
+      schema: {
+        summary: "A photo: for anyone while its report is public, else for its owner and staff",
+        params: z.object({ photoKey: photoKeySchema }),
+        querystring: photoQuerySchema,
+        response: { 200: fileReply("image/jpeg"), 304: z.undefined().describe("Unchanged") },
+      },
+    },
+    async (request, reply) => {
+      const { photoKey } = request.params;
+      const { size } = request.query;
+      await requireVisiblePhoto(parts, photoKey, () =>
+        accountOfSession(parts, bearerToken(request)),
+      );
+
+      // A cache may keep the photo but must ask each time, so taking it down holds at once.
+      const caching = { etag: `"${photoKey}-${size}"`, "cache-control": "private, no-cache" };
+      if (request.headers["if-none-match"] === caching.etag)
+        return reply.code(304).headers(caching).send();
+      const jpeg = await readPhoto(parts, photoKey, size);
+      return reply.code(200).headers(caching).type("image/jpeg").send(jpeg);
+    },
+  );
+}
