@@ -3,12 +3,15 @@ import type { Records, Store } from "@townmend/server/store";
 import pLimit from "p-limit";
 import { memoryAccounts, memorySignIn } from "./accounts";
 import { memoryCategories } from "./categories";
+import { memoryDashboard } from "./dashboard";
 import { memoryFlow } from "./flow";
 import { memoryGame } from "./game";
 import { memoryImporter } from "./importer";
 import { memoryMedia } from "./media";
 import { memoryMessages } from "./messages";
 import { memoryMunicipalities } from "./municipalities";
+import { memoryPortal } from "./portal";
+import { memoryQueue } from "./queue";
 import { memoryReports } from "./reports";
 import { emptyTables } from "./tables";
 
@@ -30,6 +33,9 @@ export function openMemory(): Backend {
     flow: memoryFlow(tables),
     messages: memoryMessages(tables),
     game: memoryGame(tables),
+    queue: memoryQueue(tables),
+    portal: memoryPortal(tables),
+    dashboard: memoryDashboard(tables),
   };
   // One transaction at a time stands in for locks. Services check before they write, so a refusal
   // leaves nothing to roll back.

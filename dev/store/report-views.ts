@@ -1,4 +1,12 @@
-import type { OwnReport, ReportSummary, StatusCounts } from "@townmend/core";
+import {
+  bboxContains,
+  type OwnReport,
+  type Period,
+  type Point,
+  type ReportFilter,
+  type ReportSummary,
+  type StatusCounts,
+} from "@townmend/core";
 import type { ReportRow } from "@townmend/server/database/tables";
 import type { ReportKey, Slice } from "@townmend/server/paging";
 import type { ReportFile } from "@townmend/server/reports/store";
@@ -79,4 +87,19 @@ export function fileOf(tables: MemoryTables, report: ReportRow): ReportFile {
       byName: nameOf(handover.byUserId),
     })),
   };
+}
+
+export function isDuring({ from, to }: Period, day: string): boolean {
+  return day >= (from ?? day) && day <= (to ?? day);
+}
+
+/** Whether a report that is shown at `point` passes the filter. */
+export function passes(filter: ReportFilter, report: ReportRow, point: Point): boolean {
+  const { status, category, bbox } = filter;
+  return (
+    isDuring(filter, report.submittedOn) &&
+    (!status || status.includes(report.status)) &&
+    (!category || category.includes(report.categoryId)) &&
+    (!bbox || bboxContains(bbox, point))
+  );
 }

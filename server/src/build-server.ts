@@ -9,6 +9,7 @@ import {
 import { z } from "zod";
 import { accountRoutes } from "./accounts/routes";
 import { categoryRoutes } from "./categories/routes";
+import { dashboardRoutes } from "./dashboard/routes";
 import { flowRoutes } from "./flow/routes";
 import { gameRoutes } from "./game/routes";
 import { guardRoutes } from "./http/access";
@@ -21,6 +22,8 @@ import { mediaRoutes } from "./media/routes";
 import { messageRoutes } from "./messages/routes";
 import { municipalityRoutes } from "./municipalities/routes";
 import type { Parts } from "./parts";
+import { portalRoutes } from "./portal/routes";
+import { queueRoutes } from "./queue/routes";
 import { Refusal } from "./refusal";
 import { reportRoutes } from "./reports/routes";
 
@@ -41,6 +44,9 @@ const FEATURES = [
   flowRoutes,
   messageRoutes,
   gameRoutes,
+  queueRoutes,
+  portalRoutes,
+  dashboardRoutes,
 ];
 
 export async function buildServer(parts: Parts, options: ServerOptions): Promise<Api> {

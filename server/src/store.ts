@@ -3,12 +3,15 @@ import pg from "pg";
 import { sqlSignInStore, type SignInStore } from "./accounts/sign-in-store";
 import { sqlAccountStore, type AccountStore } from "./accounts/store";
 import { sqlCategoryStore, type CategoryStore } from "./categories/store";
+import { sqlDashboardStore, type DashboardStore } from "./dashboard/store";
 import type { Database } from "./database/connect";
 import { sqlFlowStore, type FlowStore } from "./flow/store";
 import { sqlGameStore, type GameStore } from "./game/store";
 import { sqlMediaStore, type MediaStore } from "./media/store";
 import { sqlMessageStore, type MessageStore } from "./messages/store";
 import { sqlMunicipalityStore, type MunicipalityStore } from "./municipalities/store";
+import { sqlPortalStore, type PortalStore } from "./portal/store";
+import { sqlQueueStore, type QueueStore } from "./queue/store";
 import { sqlReportStore, type ReportStore } from "./reports/store";
 
 /** Each feature's reads and writes. They hold no rules: the services check those. */
@@ -22,6 +25,9 @@ export interface Records {
   flow: FlowStore;
   messages: MessageStore;
   game: GameStore;
+  queue: QueueStore;
+  portal: PortalStore;
+  dashboard: DashboardStore;
 }
 
 export interface Store extends Records {
@@ -41,6 +47,9 @@ function sqlRecords(db: Database): Records {
     flow: sqlFlowStore(db),
     messages: sqlMessageStore(db),
     game: sqlGameStore(db),
+    queue: sqlQueueStore(db),
+    portal: sqlPortalStore(db),
+    dashboard: sqlDashboardStore(db),
   };
 }
 
