@@ -28,23 +28,44 @@ function statementName(text: string): string | undefined {
   return statementNames.get(text);
 }
 
-/** SQLSTATE classes: connection lost, out of resources, shut down or cancelled, system error. */
-const OUTAGE = /^(08|53|57|58)/;
+/** How the SQLSTATEs start that blame the connection or the database, and not the statement. */
+const OUTAGES = [
+  "08", // connection lost
+  "0A000", // prepared before another instance's migration changed the table
+  "25006", // read-only, as after a failover
+  "25P03", // idle in a transaction for too long
+  "53", // out of resources
+  "57", // shut down or cancelled
+  "58", // system error
+];
+
+function isOutage(error: unknown): boolean {
+  if (!(error instanceof pg.DatabaseError)) return true;
+  return OUTAGES.some((start) => error.code?.startsWith(start));
+}
 
 function raiseOutage(cause: unknown): never {
   throw unavailable("The database", cause);
 }
 
 function preparingClient(client: pg.PoolClient): PostgresPoolClient {
-  const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-    client.query({ name: statementName(text), text, values }).catch((error: unknown) => {
-      if (error instanceof pg.DatabaseError && !OUTAGE.test(error.code ?? "")) throw error;
+  // After an outage the connection's state is unknown. It gets no further statement, not even the
+  // rollback, and is closed instead of reused.
+  let outage: unknown;
+
+  async function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
+    if (outage) raiseOutage(outage);
+    return client.query({ name: statementName(text), text, values }).catch((error: unknown) => {
+      if (!isOutage(error)) throw error;
+      outage = error;
       raiseOutage(error);
     });
+  }
+
   // Kysely's type also has a form that takes a cursor, which nothing here uses.
   return {
     query: query as unknown as PostgresPoolClient["query"],
-    release: () => client.release(),
+    release: () => client.release(outage !== undefined),
   };
 }
 
