@@ -20,13 +20,12 @@ export async function migrate(databaseUrl: string): Promise<string[]> {
       logger: { info: quiet, warn: quiet, error: quiet },
     });
     return applied.map(({ name }) => name);
-  } catch (cause) {
+  } catch (error) {
     const extension =
-      cause instanceof pg.DatabaseError && /extension "(\w+)"/.exec(cause.message)?.[1];
-    if (!extension) throw cause;
+      error instanceof pg.DatabaseError && /extension "(\w+)"/.exec(error.message)?.[1];
+    if (!extension) throw error;
     throw new Error(
-      `${cause.message}. Ask an administrator to run this in the database: CREATE EXTENSION ${extension};`,
-      { cause },
+      `${error.message}. Ask an administrator to run this in the database: CREATE EXTENSION ${extension};`,
     );
   }
 }
