@@ -1,19 +1,12 @@
 import multipart from "@fastify/multipart";
-import {
-  PHOTO,
-  photoKeySchema,
-  photoQuerySchema,
-  SECOND_MS,
-  uploadedPhotoSchema,
-} from "@townmend/core";
-import type { FastifyRequest } from "fastify";
+import { photoKeySchema, photoQuerySchema, SECOND_MS, uploadedPhotoSchema } from "@townmend/core";
 import { z } from "zod";
 import { accountOfSession } from "../accounts/sessions";
 import { bearerToken, callerOf } from "../http/access";
 import { fileReply, type Api } from "../http/api";
 import { repeatWhileListening } from "../http/jobs";
 import type { Parts } from "../parts";
-import { Refusal, unavailable } from "../refusal";
+import { MULTIPART_LIMITS, receiveUpload } from "./receive-upload";
 import {
   readPhoto,
   requireUploadQuota,
@@ -21,30 +14,14 @@ import {
   storePhoto,
   sweepPhotos,
 } from "./service";
-
-const malformedUpload = (): Refusal =>
-  new Refusal("invalid", "photo: Send one JPEG as the multipart field “photo”.");
-
-/** Spools the upload to a temporary file, so that photos waiting their turn hold no memory. */
-async function receiveUpload(request: FastifyRequest): Promise<string> {
-  const { files } = await request.saveRequestFiles().catch((error: NodeJS.ErrnoException) => {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new Refusal("too_large", `The photo is larger than ${PHOTO.maxBytes / 2 ** 20} MB.`);
-    }
-    throw error.syscall ? unavailable("Uploading", error) : malformedUpload();
-  });
-  const photo = files.find(({ fieldname }) => fieldname === "photo");
-  if (!photo) throw malformedUpload();
-  return photo.filepath;
-}
+import { uploadSlots } from "./upload-slots";
 
 export function mediaRoutes(api: Api, parts: Parts): void {
   repeatWhileListening(api, 10 * SECOND_MS, () => sweepPhotos(parts));
 
   api.register(async (uploads: Api) => {
-    await uploads.register(multipart, {
-      limits: { fileSize: PHOTO.maxBytes, files: 1, fields: 5, fieldSize: 1024 },
-    });
+    await uploads.register(multipart, { limits: MULTIPART_LIMITS });
+    const inSlot = uploadSlots();
     uploads.post(
       "/media",
       {
@@ -59,9 +36,12 @@ export function mediaRoutes(api: Api, parts: Parts): void {
         validatorCompiler: () => () => true,
       },
       async (request, reply) => {
-        await requireUploadQuota(parts, callerOf(request));
-        const path = await receiveUpload(request);
-        return reply.code(201).send(await storePhoto(parts, callerOf(request), path));
+        const owner = callerOf(request);
+        await requireUploadQuota(parts.store, owner, parts.clock());
+        const photo = await inSlot(owner.id, async () =>
+          storePhoto(parts, owner, await receiveUpload(request)),
+        );
+        return reply.code(201).send(photo);
       },
     );
   });

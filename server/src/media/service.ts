@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { PHOTO, QUOTAS, type PhotoSize, type UploadedPhoto } from "@townmend/core";
+import { lockCaller } from "../accounts/service";
 import type { Account } from "../database/tables";
 import type { Parts } from "../parts";
 import { Refusal, requireQuota, unavailable } from "../refusal";
 import { sideOf } from "../reports/sides";
+import type { Records } from "../store";
 import { preparePhoto } from "./prepare-photo";
 
 const SIZES: PhotoSize[] = ["full", "thumb"];
@@ -17,9 +19,13 @@ function raiseOutage(cause: unknown): never {
   throw unavailable("Photo storage", cause);
 }
 
-export async function requireUploadQuota({ store, clock }: Parts, owner: Account): Promise<void> {
-  const uploadedAt = (await store.media.looseOf(owner.id)).map((photo) => photo.uploadedAt);
-  requireQuota(QUOTAS.uploads, uploadedAt, clock(), "Too many photos were sent without a report.");
+export async function requireUploadQuota(
+  { media }: Records,
+  owner: Account,
+  now: Date,
+): Promise<void> {
+  const uploadedAt = (await media.looseOf(owner.id)).map((photo) => photo.uploadedAt);
+  requireQuota(QUOTAS.uploads, uploadedAt, now, "Too many photos were sent without a report.");
 }
 
 export async function storePhoto(
@@ -30,12 +36,16 @@ export async function storePhoto(
   const { width, height, files } = await preparePhoto(path);
   const key = randomUUID();
   // The row comes first, so the sweep finds whatever a failure below leaves behind.
-  await store.media.addLoose({
-    key,
-    ownerId: owner.id,
-    width,
-    height,
-    uploadedAt: clock().toISOString(),
+  await store.transaction(async (records) => {
+    const now = clock();
+    await requireUploadQuota(records, await lockCaller(records, owner), now);
+    await records.media.addLoose({
+      key,
+      ownerId: owner.id,
+      width,
+      height,
+      uploadedAt: now.toISOString(),
+    });
   });
   await Promise.all(SIZES.map((size) => photos.write(fileName(key, size), files[size]))).catch(
     raiseOutage,
