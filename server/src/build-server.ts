@@ -15,7 +15,9 @@ import { gameRoutes } from "./game/routes";
 import { guardRoutes } from "./http/access";
 import type { Api } from "./http/api";
 import { describeApi } from "./http/description";
-import { sendError } from "./http/errors";
+import { drainOnClose } from "./http/drain";
+import { sendConnectionError, sendError } from "./http/errors";
+import { allowEmptyJsonBodies } from "./http/json-bodies";
 import { sendSecurityHeaders } from "./http/security-headers";
 import { serveWebApp } from "./http/web-app";
 import { mediaRoutes } from "./media/routes";
@@ -56,9 +58,11 @@ export async function buildServer(parts: Parts, options: ServerOptions): Promise
     trustProxy,
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: 5 * MINUTE_MS,
+    connectionTimeout: 2 * MINUTE_MS,
     // A request that arrives on an open connection during shutdown is still served.
     return503OnClosing: false,
     frameworkErrors: sendError,
+    clientErrorHandler: sendConnectionError,
   }).withTypeProvider<ZodTypeProvider>();
 
   server.setValidatorCompiler(validatorCompiler);
@@ -67,6 +71,8 @@ export async function buildServer(parts: Parts, options: ServerOptions): Promise
   server.setNotFoundHandler(() => {
     throw new Refusal("not_found", "There is nothing at this address.");
   });
+  allowEmptyJsonBodies(server);
+  drainOnClose(server);
 
   // Any origin may call: a session is a bearer token, which browsers never attach by themselves.
   await server.register(cors, {
