@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from "node:crypto";
 import { MINUTE_MS, QUOTAS, SIGN_IN, type Credentials } from "@townmend/core";
 import type { Parts } from "../parts";
-import { requireQuota } from "../refusal";
+import { Refusal, requireQuota } from "../refusal";
 import { digest } from "./digest";
 import type { Mail } from "./mailer";
 
@@ -51,8 +51,9 @@ export async function sendCode(
   try {
     await mailer.send(codeMail(email, code));
   } catch (error) {
-    // A code that never left uses up none of the hour's five.
-    await store.signIn.removeCodes("id", id);
+    // An outage uses up none of the hour's codes. An address that takes no mail does.
+    const wrongAddress = error instanceof Refusal && error.code === "invalid";
+    if (!wrongAddress) await store.signIn.removeCodes("id", id);
     throw error;
   }
 }

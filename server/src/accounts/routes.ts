@@ -8,6 +8,7 @@ import {
 } from "@townmend/core";
 import { bearerToken, callerOf } from "../http/access";
 import { NO_CONTENT, type Api } from "../http/api";
+import { clientAddress } from "../http/client-address";
 import { repeatWhileListening } from "../http/jobs";
 import type { Parts } from "../parts";
 import { sendCode } from "./codes";
@@ -25,7 +26,7 @@ export function accountRoutes(api: Api, parts: Parts): void {
       schema: { summary: "Mail a sign-in code", body: codeRequestSchema, response: NO_CONTENT },
     },
     async (request, reply) => {
-      await sendCode(parts, request.body.email, request.ip);
+      await sendCode(parts, request.body.email, clientAddress(request));
       return reply.code(204).send();
     },
   );
