@@ -1,3 +1,4 @@
+import compress from "@fastify/compress";
 import {
   mapSettingsSchema,
   municipalitiesQuerySchema,
@@ -13,19 +14,9 @@ import type { Api } from "../http/api";
 import type { Parts } from "../parts";
 import { describePlace, listMunicipalities, listStreets } from "./service";
 
-export function municipalityRoutes(api: Api, { store }: Parts, map: MapSettings): void {
-  api.get(
-    "/geo/reverse",
-    {
-      config: { access: "signedIn" },
-      schema: {
-        summary: "The municipality and address at a point",
-        querystring: placeQuerySchema,
-        response: { 200: placeSchema },
-      },
-    },
-    (request) => describePlace(store, request.query),
-  );
+/** The replies that are long lists of coordinates, in a scope of their own so that only they are compressed. */
+async function shapeRoutes(api: Api, { store }: Pick<Parts, "store">): Promise<void> {
+  await api.register(compress, { encodings: ["br", "gzip"], globalDecompression: false });
 
   api.get(
     "/municipalities",
@@ -52,6 +43,23 @@ export function municipalityRoutes(api: Api, { store }: Parts, map: MapSettings)
     },
     (request) => listStreets(store, request.query.bbox),
   );
+}
+
+export function municipalityRoutes(api: Api, { store }: Parts, map: MapSettings): void {
+  api.get(
+    "/geo/reverse",
+    {
+      config: { access: "signedIn" },
+      schema: {
+        summary: "The municipality and address at a point",
+        querystring: placeQuerySchema,
+        response: { 200: placeSchema },
+      },
+    },
+    (request) => describePlace(store, request.query),
+  );
+
+  api.register(shapeRoutes, { store });
 
   api.get(
     "/geo/map",

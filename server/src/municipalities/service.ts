@@ -13,10 +13,16 @@ import {
 } from "@townmend/core";
 import { z } from "zod";
 import { onlyPage, readPage, type Order } from "../paging";
+import { Refusal } from "../refusal";
 import type { Records } from "../store";
+import { spanOf } from "./geometry";
 import type { MunicipalityKey } from "./store";
 
-const MAX_STREETS = 5000;
+/** A degree is what a 4K screen shows at town zoom, with room to pan. */
+const STREET_VIEW = { maxDegrees: 1, maxLines: 100_000 };
+
+/** Half the way round the globe, which reaches every point. */
+const MAX_MARGIN_M = 20_016_000;
 
 const BY_NAME: Order<Municipality, MunicipalityKey> = {
   key: z.tuple([textSchema({ min: 1, max: 500 }), idSchema]),
@@ -28,22 +34,17 @@ export async function describePlace(
   { municipalities }: Records,
   { accuracyM, ...point }: PlaceQuery,
 ): Promise<Place> {
-  const { municipality, address, street } = await municipalities.surroundings(point);
-  const nearest = address?.label ?? street;
-  const neighbour =
+  const marginM =
     accuracyM === undefined
       ? undefined
-      : await municipalities.neighbour(
-          point,
-          Math.max(accuracyM, PLACE.minBorderMarginM),
-          municipality?.id ?? null,
-        );
+      : Math.min(Math.max(accuracyM, PLACE.minBorderMarginM), MAX_MARGIN_M);
+  const { municipality, address, neighbour } = await municipalities.surroundings(point, marginM);
   return {
-    address: nearest ? `Near ${nearest}` : UNKNOWN_ADDRESS,
+    address: address ? `Near ${address.label}` : UNKNOWN_ADDRESS,
     locality: address?.city ?? municipality?.name ?? null,
     countryCode: municipality?.countryCode ?? null,
     municipality,
-    neighbour: neighbour ?? null,
+    neighbour,
   };
 }
 
@@ -51,11 +52,17 @@ export function listMunicipalities(
   { municipalities }: Records,
   query: MunicipalitiesQuery,
 ): Promise<Page<Municipality>> {
-  const { bbox, q } = query;
-  const tolerance = bbox ? (bbox[3] - bbox[1]) / 1000 : 0.001;
-  return readPage(query, BY_NAME, (slice) => municipalities.list({ bbox, q, tolerance }, slice));
+  return readPage(query, BY_NAME, (slice) => municipalities.list(query, slice));
 }
 
 export async function listStreets({ municipalities }: Records, bbox: Bbox): Promise<Page<Street>> {
-  return onlyPage(await municipalities.streets(bbox, MAX_STREETS));
+  const { maxDegrees, maxLines } = STREET_VIEW;
+  const streets = spanOf(bbox) <= maxDegrees && (await municipalities.streets(bbox, maxLines));
+  if (!streets) {
+    throw new Refusal(
+      "invalid",
+      `bbox: Zoom in. A view of streets spans at most ${maxDegrees}° and ${maxLines} lines.`,
+    );
+  }
+  return onlyPage(streets);
 }
