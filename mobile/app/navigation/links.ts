@@ -1,0 +1,70 @@
+import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
+import type { Role } from "@townmend/core";
+import { createURL } from "expo-linking";
+import { WEB_APP_PATH } from "@/constants/config";
+import { setDestination } from "@/stores/session";
+import { newId } from "@/utils/new-id";
+import type { StackRoutes } from "./routes";
+
+type Paths = LinkingOptions<StackRoutes>["config"];
+type State = ReturnType<typeof getStateFromPath>;
+
+/** Starts a report. It leads on to an address with the new draft's id. */
+export const NEW_REPORT_PATH = `${WEB_APP_PATH}/new`;
+export const WELCOME_PATH = `${WEB_APP_PATH}/welcome`;
+
+const VISITOR_PATHS: Paths = {
+  path: WEB_APP_PATH,
+  screens: { Welcome: "welcome", Portal: "portal" },
+};
+
+const ACCOUNT_PATHS: Record<Role, Paths> = {
+  citizen: {
+    path: WEB_APP_PATH,
+    initialRouteName: "Tabs",
+    screens: {
+      Tabs: {
+        screens: { Home: "home", MyReports: "reports", Portal: "portal", Profile: "profile" },
+      },
+      NewReport: {
+        path: "new/:draftId",
+        screens: { Capture: "capture", Enhance: "enhance", Category: "category", Review: "review" },
+      },
+      ReportDetail: "reports/:id",
+      Score: "score",
+    },
+  },
+  staff: {
+    path: WEB_APP_PATH,
+    initialRouteName: "Tabs",
+    screens: {
+      Tabs: {
+        screens: { Queue: "queue", Dashboard: "dashboard", Portal: "portal", Profile: "profile" },
+      },
+      ReportDetail: "reports/:id",
+      Categories: "categories",
+      Suggestions: "suggestions",
+    },
+  },
+};
+
+/** The screens at an app path. A visitor who needs an account for it is asked to sign in first. */
+export function screensAt(path: string, role: Role | undefined): State {
+  if (role) {
+    return getStateFromPath(
+      path === NEW_REPORT_PATH ? `${path}/${newId()}/capture` : path,
+      ACCOUNT_PATHS[role],
+    );
+  }
+  const open = getStateFromPath(path, VISITOR_PATHS);
+  if (!open && (screensAt(path, "citizen") ?? screensAt(path, "staff"))) setDestination(path);
+  return open ?? getStateFromPath(WELCOME_PATH, VISITOR_PATHS);
+}
+
+export function linksFor(role: Role | undefined): LinkingOptions<StackRoutes> {
+  return {
+    prefixes: [createURL("/")],
+    config: role ? ACCOUNT_PATHS[role] : VISITOR_PATHS,
+    getStateFromPath: (path) => screensAt(path, role),
+  };
+}

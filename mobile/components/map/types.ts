@@ -1,0 +1,38 @@
+import type { Bbox, Point, Status } from "@townmend/core";
+import type { StyleProp, ViewStyle } from "react-native";
+
+/** `zoom` is the web map's: 0 shows the world in 256 px, 17 a few streets. */
+export type MapFocus = { centre: Point; zoom: number } | { bbox: Bbox };
+
+export interface MapViewport {
+  centre: Point;
+  zoom: number;
+  bbox: Bbox;
+}
+
+/** One report if it has a `status`, else a cluster of `count`. */
+export interface MapMarker extends Point {
+  key: string;
+  /** What a screen reader says. */
+  label: string;
+  status?: Status;
+  count?: number;
+  selected?: boolean;
+  onPress: () => void;
+}
+
+export interface TownMapProps {
+  label: string;
+  /** The map goes there at first and whenever the value changes, compared by content. */
+  focus: MapFocus;
+  markers?: MapMarker[];
+  /** A report's exact place, with its accuracy drawn as a circle. The map keeps it in view. */
+  pin?: (Point & { accuracyM: number }) | null;
+  /** With this, a tap places the pin, and it can be dragged. */
+  onMovePin?: (point: Point) => void;
+  /** Called once the map has its size, and after every move. */
+  onViewChange?: (view: MapViewport) => void;
+  /** A card in a scrolling page: the mouse wheel scrolls the page and does not zoom. */
+  inPage?: boolean;
+  style?: StyleProp<ViewStyle>;
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
+
+interface Props extends ViewProps {
+  gap?: number;
+  /** Takes the space that its siblings leave. */
+  fill?: boolean;
+}
+
+export function Column({ gap = 12, fill, style, ...rest }: Props): ReactNode {
+  return <View {...rest} style={[{ gap }, fill && styles.fill, style]} />;
+}
+
+export function Row({
+  gap = 8,
+  wrap,
+  spread,
+  style,
+  ...rest
+}: Props & { wrap?: boolean; spread?: boolean }): ReactNode {
+  return (
+    <Column
+      {...rest}
+      gap={gap}
+      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: "row", alignItems: "center" },
+  wrap: { flexWrap: "wrap" },
+  spread: { justifyContent: "space-between" },
+});

@@ -1,0 +1,82 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RADIUS, SHADOW, SIZE } from "@/constants/theme";
+import { COMMON } from "@/constants/wording/common";
+import { useIsWide } from "@/hooks/use-layout";
+import { themed } from "@/hooks/use-theme";
+import { IconButton } from "./Button";
+import { Column, Row } from "./Layout";
+import { Text } from "./Text";
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A bottom sheet on a phone and a dialog on a wide screen. It is open while it is rendered. */
+export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
+  const styles = useStyles();
+  const wide = useIsWide();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, wide && styles.centred, { paddingTop: top + 24 }]}
+      >
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View style={[styles.sheet, wide ? styles.dialog : { paddingBottom: bottom }]}>
+          <Row spread style={styles.header}>
+            <Text variant="title" role="heading" aria-level={2} numberOfLines={3}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={COMMON.close} onPress={onClose} />
+          </Row>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer && <Column style={styles.content}>{footer}</Column>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  backdrop: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "flex-end",
+    backgroundColor: colors.scrim,
+  },
+  centred: { justifyContent: "center" },
+  sheet: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: 560,
+    backgroundColor: colors.page,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    boxShadow: SHADOW.floating,
+  },
+  dialog: { borderRadius: RADIUS.sheet, marginBottom: 24 },
+  header: { paddingTop: 12, paddingBottom: 4, paddingLeft: SIZE.pagePadding, paddingRight: 10 },
+  content: { gap: 14, paddingHorizontal: SIZE.pagePadding, paddingTop: 4, paddingBottom: 16 },
+}));

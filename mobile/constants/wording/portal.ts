@@ -1,0 +1,1 @@
+export const PORTAL = { title: "Portal" };
