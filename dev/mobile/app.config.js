@@ -1,0 +1,1 @@
+module.exports = require("@townmend/mobile/app.config.js");
