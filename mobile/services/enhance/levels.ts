@@ -15,19 +15,25 @@ export interface Levels {
 /** Slightly blurred and otherwise unchanged, so that a sample shows the scene and not its noise. */
 export const SAMPLING: Levels = { sharpen: -1, grain: 0, black: 0, gain: 1, lift: 1 };
 
+/** The share of samples at either end that may clip, such as a lamp or a glint. */
 const CLIPPED_SHARE = 0.003;
-const MAX_GAIN = 2.2;
+/** What the tones of a good photo span at least: all of them, and the middle four fifths. */
+const ENOUGH = { range: 0.78, bulk: 0.3 };
+const MAX_GAIN = 2.6;
 /** Gain and lift together, which is how much the noise in the shadows can grow. */
-const MAX_SLOPE = 4;
-/** A photo whose middle tone is darker than this is lifted towards it. */
-const WELL_LIT = 0.38;
+const MAX_SLOPE = 4.5;
+/** A photo with a third of it darker than this is lifted towards it. */
+const WELL_LIT = 0.3;
 const SHARPEN = 0.7;
 const GRAIN = 1.5 / 255;
 /** The strongest steps between neighbouring samples, on a blank wall and in a faint scene. */
-const STEP = { blank: 6 / 255, scene: 14 / 255 };
+const STEP = { blank: 8 / 255, scene: 16 / 255 };
 
 const clamp = (value: number, min: number, max: number): number =>
   Math.min(max, Math.max(min, value));
+
+/** Lift multiplies a tone's odds. */
+const odds = (tone: number): number => tone / (1 - tone);
 
 function quantiles(values: number[]): (share: number) => number {
   const sorted = Float32Array.from(values).sort();
@@ -55,25 +61,24 @@ function contentOf(tones: number[], width: number): number {
 export function levelsFor(sample: Uint8Array, width: number): Levels {
   const tones = brightnesses(sample);
   const toneAt = quantiles(tones);
-  const [darkest, middle, lightest] = [
-    toneAt(CLIPPED_SHARE),
-    toneAt(0.5),
-    toneAt(1 - CLIPPED_SHARE),
-  ];
+  const darkest = toneAt(CLIPPED_SHARE);
+  const lightest = toneAt(1 - CLIPPED_SHARE);
+  const shade = toneAt(1 / 3);
   const content = contentOf(tones, width);
+  const heldBack = (factor: number, max: number): number =>
+    1 + content * (clamp(factor, 1, max) - 1);
 
-  const gain = 1 + content * (clamp(1 / (lightest - darkest), 1, MAX_GAIN) - 1);
-  // The middle tone stays where it is, as far as that clips neither end.
+  const range = lightest - darkest;
+  const bulk = toneAt(0.9) - toneAt(0.1);
+  const gain = heldBack(clamp(ENOUGH.bulk / bulk, ENOUGH.range / range, 1 / range), MAX_GAIN);
+  // The stretch turns about the shade, as far as that clips neither end. A dark photo gets a true
+  // black, or lifting it would leave a haze.
   const black = clamp(
-    middle - Math.max(middle, WELL_LIT) / gain,
-    Math.max(0, lightest - 1 / gain),
+    shade - shade / gain,
+    Math.max(lightest - 1 / gain, WELL_LIT - shade),
     darkest,
   );
-
-  const odds = (tone: number): number => tone / Math.max(1 - tone, Number.EPSILON);
-  const stretched = Math.max((middle - black) * gain, Number.EPSILON);
-  const wanted = odds(WELL_LIT) / odds(stretched);
-  const lift = 1 + content * (clamp(wanted, 1, MAX_SLOPE / gain) - 1);
+  const lift = heldBack(odds(WELL_LIT) / odds((shade - black) * gain), MAX_SLOPE / gain);
 
   return { sharpen: content * SHARPEN, grain: GRAIN, black, gain, lift };
 }
