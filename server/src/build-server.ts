@@ -1,11 +1,7 @@
 import cors from "@fastify/cors";
 import { MINUTE_MS, type MapSettings } from "@townmend/core";
 import Fastify, { type FastifyServerOptions } from "fastify";
-import {
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from "fastify-type-provider-zod";
+import { validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
 import { z } from "zod";
 import { accountRoutes } from "./accounts/routes";
 import { categoryRoutes } from "./categories/routes";
@@ -18,6 +14,7 @@ import { describeApi } from "./http/description";
 import { drainOnClose } from "./http/drain";
 import { sendConnectionError, sendError } from "./http/errors";
 import { allowEmptyJsonBodies } from "./http/json-bodies";
+import { serializerCompiler } from "./http/replies";
 import { sendSecurityHeaders } from "./http/security-headers";
 import { serveWebApp } from "./http/web-app";
 import { mediaRoutes } from "./media/routes";
