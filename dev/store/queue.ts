@@ -1,6 +1,7 @@
 import { bboxContains, isOpen } from "@townmend/core";
 import type { ReportRow } from "@townmend/server/database/tables";
-import type { QueueSearch, QueueStore } from "@townmend/server/queue/store";
+import type { QueueSearch } from "@townmend/server/queue/search";
+import type { QueueStore } from "@townmend/server/queue/store";
 import { passes, sliceBySubmission, summaryOf } from "./report-views";
 import { select } from "./rows";
 import type { MemoryTables } from "./tables";
@@ -8,7 +9,7 @@ import type { MemoryTables } from "./tables";
 function isFound(search: QueueSearch, report: ReportRow): boolean {
   const { q = "", reference, awaitingReply = report.awaitingReply } = search;
   const holdsText = (text: string | null): boolean | undefined =>
-    text?.toLowerCase().includes(q.toLowerCase());
+    text?.toUpperCase().includes(q.toUpperCase());
   return (
     passes(search, report, report) &&
     report.awaitingReply === awaitingReply &&

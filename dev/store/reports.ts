@@ -65,5 +65,7 @@ export function memoryReports(tables: MemoryTables): ReportStore {
       return sliceBySubmission(own, "newest", slice).map((report) => fileOf(tables, report));
     },
     countOwn: async (userId) => countByStatus(select(reports, { userId })),
+    // Counts are worked out when they are read.
+    foldCounts: async () => {},
   };
 }

@@ -26,6 +26,10 @@ export const BY_SEQUENCE: Order<{ seq: number }, number> = {
   keyOf: ({ seq }) => seq,
 };
 
+export function encodeCursor(key: unknown): string {
+  return Buffer.from(JSON.stringify(key)).toString("base64url");
+}
+
 function decodeCursor<Key>(cursor: string, key: z.ZodType<Key>): Key {
   try {
     return key.parse(JSON.parse(Buffer.from(cursor, "base64url").toString()));
@@ -44,7 +48,7 @@ export async function readPage<Keyed, Key, Row extends Keyed>(
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit),
-    nextCursor: last ? Buffer.from(JSON.stringify(order.keyOf(last))).toString("base64url") : null,
+    nextCursor: last ? encodeCursor(order.keyOf(last)) : null,
   };
 }
 

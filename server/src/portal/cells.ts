@@ -5,13 +5,13 @@ import {
   type Cell,
   type CellsQuery,
 } from "@townmend/core";
+import { WORLD } from "../reports/grid";
 import type { Records } from "../store";
 import type { GridCell } from "./store";
 
 // A grid's cells are 2^level public steps wide, so four cells make one of the next level.
 
 const MAX_CELLS = 1000;
-const WORLD: Bbox = [-180, -90, 180, 90];
 
 /** Each read is this many levels finer than the last, so none gives more cells than the limit below. */
 const LEVELS_PER_READ = 2;

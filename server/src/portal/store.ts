@@ -10,7 +10,9 @@ import type { Database } from "../database/connect";
 import { municipalityRef } from "../municipalities/store";
 import type { Slice } from "../paging";
 import { CATEGORY_REF } from "../reports/columns";
-import { allOf, during, inBox, ofKind, type Condition } from "../reports/conditions";
+import { allOf, during, ofKind, walkOrLookUp, type Sql } from "../reports/conditions";
+import { onSteps, reportsOn, stepsWithin } from "../reports/grid";
+import { cellQuery } from "./cell-query";
 
 /** Public fields alone. The time of day is looked up in the submission, which outlives a report. */
 export type PortalKey = [date: string, id: string];
@@ -34,51 +36,71 @@ export interface PortalStore {
   cells(filter: ReportFilter, level: number): Promise<GridCell[]>;
 }
 
-const LAT = sql`lat_steps::float8 / ${sql.lit(PUBLIC_STEPS_PER_DEGREE)}`;
-const LNG = sql`lng_steps::float8 / ${sql.lit(PUBLIC_STEPS_PER_DEGREE)}`;
+const degrees = (steps: Sql): Sql => sql`${steps}::float8 / ${sql.lit(PUBLIC_STEPS_PER_DEGREE)}`;
 
 const PUBLIC_COLUMNS = sql`
   r.id, r.photo_key, ${CATEGORY_REF} AS category, r.status, r.submitted_on AS date,
-  ${municipalityRef(sql`r.municipality_id`)} AS municipality, ${LAT} AS lat, ${LNG} AS lng`;
+  ${municipalityRef(sql`r.municipality_id`)} AS municipality,
+  ${degrees(sql`r.lat_steps`)} AS lat, ${degrees(sql`r.lng_steps`)} AS lng`;
 
-const matching = (filter: ReportFilter): Condition =>
-  allOf(
+const NEWEST_FIRST = sql`ORDER BY submitted_on DESC, submitted_at DESC, id DESC`;
+
+/** A page is looked for among this many times its size in rows, before the box's index is asked. */
+const PAGES_WALKED = 100;
+
+/** The rows of `reports` that make up a slice of the portal's list. */
+function portalSlice(filter: ReportFilter, { after, limit }: Slice<PortalKey>): Sql {
+  const stretch = allOf(
     sql`is_public`,
-    ofKind(filter),
     during(filter),
-    filter.bbox && inBox(filter.bbox, LNG, LAT),
+    after &&
+      sql`(submitted_on, submitted_at, id)
+      < (${after[0]}, (SELECT at FROM submissions WHERE report_id = ${after[1]}), ${after[1]})`,
   );
+  const matches = allOf(stretch, ofKind(filter));
+  const newest = (condition: Sql, rows: number): Sql =>
+    sql`SELECT * FROM reports WHERE ${condition} ${NEWEST_FIRST} LIMIT ${rows}`;
+  if (!filter.bbox) return newest(matches, limit);
+
+  const boxes = stepsWithin(filter.bbox);
+  const ids = walkOrLookUp(
+    sql`SELECT id FROM (${newest(stretch, limit * PAGES_WALKED)}) r
+      WHERE ${ofKind(filter)} AND ${onSteps(boxes)} ${NEWEST_FIRST}`,
+    sql`SELECT id FROM ${reportsOn(boxes, matches)} ${NEWEST_FIRST}`,
+    limit,
+  );
+  return sql`SELECT * FROM reports WHERE id = ANY (ARRAY(${ids}))`;
+}
 
 export function sqlPortalStore(db: Database): PortalStore {
+  async function publish(reports: Sql): Promise<PublicReport[]> {
+    const { rows } =
+      await sql<PublicReport>`SELECT ${PUBLIC_COLUMNS} FROM (${reports}) r ${NEWEST_FIRST}`.execute(
+        db,
+      );
+    return rows;
+  }
+
   return {
     async find(id) {
-      const { rows } = await sql<PublicReport>`
-        SELECT ${PUBLIC_COLUMNS} FROM reports r WHERE id = ${id} AND is_public
-      `.execute(db);
-      return rows[0];
+      const [report] = await publish(sql`SELECT * FROM reports WHERE id = ${id} AND is_public`);
+      return report;
     },
 
-    async list(filter, { after, limit }) {
-      const { rows } = await sql<PublicReport>`
-        SELECT ${PUBLIC_COLUMNS} FROM reports r WHERE ${allOf(matching(filter), after && sql`(submitted_on, submitted_at, id) < (${after[0]}, (SELECT at FROM submissions WHERE report_id = ${after[1]}), ${after[1]})`)}
-        ORDER BY submitted_on DESC, submitted_at DESC, id DESC LIMIT ${limit}
-      `.execute(db);
-      return rows;
-    },
+    list: (filter, slice) => publish(portalSlice(filter, slice)),
 
-    async openIn(bbox, categoryId, exceptUserId) {
-      const { rows } = await sql<PublicReport>`
-        SELECT ${PUBLIC_COLUMNS} FROM reports r WHERE ${matching({ bbox, category: [categoryId], status: [...OPEN_STATUSES] })} AND user_id IS DISTINCT FROM ${exceptUserId}
-      `.execute(db);
-      return rows;
+    openIn(bbox, categoryId, exceptUserId) {
+      const open = reportsOn(
+        stepsWithin(bbox),
+        sql`is_public AND category_id = ${categoryId} AND status = ANY (${OPEN_STATUSES})`,
+      );
+      return publish(
+        sql`SELECT * FROM reports WHERE id = ANY (ARRAY(SELECT id FROM ${open})) AND user_id IS DISTINCT FROM ${exceptUserId}`,
+      );
     },
 
     async cells(filter, level) {
-      const { rows } = await sql<GridCell>`
-        SELECT lng_steps >> ${level} AS x, lat_steps >> ${level} AS y, count(*),
-          sum(lat_steps) AS lat_steps_sum, sum(lng_steps) AS lng_steps_sum
-        FROM reports WHERE ${matching(filter)} GROUP BY 1, 2
-      `.execute(db);
+      const { rows } = await cellQuery(filter, level).$castTo<GridCell>().execute(db);
       return rows;
     },
   };

@@ -1,7 +1,8 @@
 import Papa from "papaparse";
 import { BY_SUBMISSION } from "../paging";
 import type { Records } from "../store";
-import type { ExportRow, QueueSearch } from "./store";
+import type { QueueSearch } from "./search";
+import type { ExportRow } from "./store";
 
 const ROWS_PER_READ = 500;
 

@@ -5,7 +5,7 @@ import { sumByStatus, total } from "../reports/counts";
 import { nearestTo } from "../reports/nearby";
 import { readReport } from "../reports/read";
 import type { Records } from "../store";
-import type { QueueSearch } from "./store";
+import type { QueueSearch } from "./search";
 
 /** A reference is also found as people write it down: "100 482" or "#100482". */
 export function searchOf({ municipalityId }: StaffAccount, filter: QueueFilter): QueueSearch {

@@ -1,16 +1,12 @@
-import { OPEN_STATUSES, type Bbox, type QueueFilter, type QueueRow } from "@townmend/core";
-import { sql, type RawBuilder } from "kysely";
+import { OPEN_STATUSES, type Bbox, type QueueRow } from "@townmend/core";
+import { sql } from "kysely";
 import type { Database } from "../database/connect";
 import type { ReportRow } from "../database/tables";
 import type { ReportKey, Slice } from "../paging";
 import { SUMMARY_COLUMNS } from "../reports/columns";
-import { allOf, during, inBox, ofKind } from "../reports/conditions";
-
-export interface QueueSearch extends QueueFilter {
-  municipalityId: string;
-  /** What `q` says if read as a reference. The report that has it matches too. */
-  reference?: number;
-}
+import type { Sql } from "../reports/conditions";
+import { reportsOn, stepsAround } from "../reports/grid";
+import { queueOrder, queueSlice, type QueueSearch } from "./search";
 
 export type ExportRow = QueueRow &
   Pick<ReportRow, "capturedAt" | "acknowledgedAt" | "closedAt" | "locality">;
@@ -22,6 +18,7 @@ export interface QueueStore {
   listForExport(search: QueueSearch, slice: Slice<ReportKey>): Promise<ExportRow[]>;
   /** Together they count each of the municipality's reports once. */
   tallies(municipalityId: string): Promise<Tally[]>;
+  /** The open reports in the box, and perhaps some just outside it. */
   openIn(bbox: Bbox, municipalityId: string): Promise<QueueRow[]>;
 }
 
@@ -30,24 +27,12 @@ const EXPORT_COLUMNS = sql`${ROW_COLUMNS}, r.captured_at, r.acknowledged_at, r.c
 
 export function sqlQueueStore(db: Database): QueueStore {
   async function list<Row>(
-    columns: RawBuilder<unknown>,
+    columns: Sql,
     search: QueueSearch,
-    { after, limit }: Slice<ReportKey>,
+    slice: Slice<ReportKey>,
   ): Promise<Row[]> {
-    const { municipalityId, bbox, q, reference, awaitingReply, sort } = search;
-    const [direction, beyond] = sort === "oldest" ? [sql`ASC`, sql`>`] : [sql`DESC`, sql`<`];
     const { rows } = await sql<Row>`
-      SELECT ${columns} FROM reports r WHERE ${allOf(
-        sql`municipality_id = ${municipalityId}`,
-        ofKind(search),
-        during(search),
-        bbox && inBox(bbox, sql`lng`, sql`lat`),
-        awaitingReply !== undefined && sql`awaiting_reply = ${awaitingReply}`,
-        q &&
-          sql`(strpos(lower(address), lower(${q})) > 0 OR strpos(lower(note), lower(${q})) > 0 OR reference = ${reference ?? null})`,
-        after && sql`(submitted_at, reference) ${beyond} (${sql.join(after)})`,
-      )}
-      ORDER BY r.submitted_at ${direction}, r.reference ${direction} LIMIT ${limit}
+      SELECT ${columns} FROM (${queueSlice(search, slice)}) r ${queueOrder(search)}
     `.execute(db);
     return rows;
   }
@@ -58,17 +43,17 @@ export function sqlQueueStore(db: Database): QueueStore {
 
     async tallies(municipalityId) {
       const { rows } = await sql<Tally>`
-        SELECT category_id, status, awaiting_reply, count(*) FROM reports
+        SELECT category_id, status, awaiting_reply, sum(count) AS count FROM queue_counts
         WHERE municipality_id = ${municipalityId} GROUP BY 1, 2, 3
       `.execute(db);
       return rows;
     },
 
     async openIn(bbox, municipalityId) {
+      const open = reportsOn(stepsAround(bbox), sql`status = ANY (${OPEN_STATUSES})`);
       const { rows } = await sql<QueueRow>`
         SELECT ${ROW_COLUMNS} FROM reports r
-        WHERE municipality_id = ${municipalityId} AND status = ANY (${OPEN_STATUSES})
-          AND ${inBox(bbox, sql`lng`, sql`lat`)}
+        WHERE id = ANY (ARRAY(SELECT id FROM ${open})) AND municipality_id = ${municipalityId}
       `.execute(db);
       return rows;
     },

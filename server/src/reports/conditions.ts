@@ -1,28 +1,44 @@
-import { splitBbox, type Bbox, type Period, type ReportFilter } from "@townmend/core";
+import type { Bbox, Period, ReportFilter } from "@townmend/core";
 import { sql, type RawBuilder } from "kysely";
 
-export type Condition = RawBuilder<unknown>;
+export type Sql = RawBuilder<unknown>;
 
-/** Leaves out the conditions of filters that are not set, so that each statement has one plan. */
-export function allOf(...conditions: (Condition | false | "" | undefined)[]): Condition {
-  return sql`(${sql.join([sql`true`, ...conditions.filter(Boolean)], sql` AND `)})`;
+/** Leaves out the conditions of filters that are not set, so that one plan suits the statement. */
+export function allOf(...conditions: (Sql | false | "" | undefined)[]): Sql {
+  return sql.join([sql`true`, ...conditions.filter(Boolean)], sql` AND `);
 }
 
-export function during({ from, to }: Period, day: Condition = sql`submitted_on`): Condition {
+export function during({ from, to }: Period, day: Sql = sql`submitted_on`): Sql {
   return allOf(from && sql`${day} >= ${from}`, to && sql`${day} <= ${to}`);
 }
 
-export function ofKind({ status, category }: ReportFilter): Condition {
-  return allOf(
-    status && sql`status = ANY (${status})`,
-    category && sql`category_id = ANY (${category})`,
-  );
+/** A single value is compared with `=`, which leaves an index in its order. */
+function oneOf(column: Sql, values: readonly string[]): Sql {
+  return values.length === 1 ? sql`${column} = ${values[0]}` : sql`${column} = ANY (${values})`;
 }
 
-export function inBox(bbox: Bbox, x: Condition, y: Condition): Condition {
-  const sides = splitBbox(bbox).map(
+export function ofKind({ status, category }: ReportFilter): Sql {
+  return allOf(status && oneOf(sql`status`, status), category && oneOf(sql`category_id`, category));
+}
+
+/** None of the boxes may lie across longitude 180. */
+export function inBoxes(boxes: Bbox[], x: Sql, y: Sql): Sql {
+  const sides = boxes.map(
     ([west, south, east, north]) =>
       sql`${x} BETWEEN ${west} AND ${east} AND ${y} BETWEEN ${south} AND ${north}`,
   );
-  return sql`(${sql.join(sides, sql` OR `)})`;
+  return sql`(${sql.join([sql`false`, ...sides], sql` OR `)})`;
+}
+
+/**
+ * A page under a filter whose index is not in the list's order. Where many reports match, a short
+ * `walk` along the list fills the page. Where it does not, few match, so `lookUp` can afford to
+ * find and sort them all. The planner would have to guess which holds.
+ */
+export function walkOrLookUp(walk: Sql, lookUp: Sql, limit: number): Sql {
+  return sql`
+    WITH walked AS (${walk} LIMIT ${limit})
+    SELECT * FROM walked WHERE (SELECT count(*) FROM walked) = ${limit}
+    UNION ALL
+    SELECT * FROM (${lookUp} LIMIT ${limit}) found WHERE (SELECT count(*) FROM walked) < ${limit}`;
 }

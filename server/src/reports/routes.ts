@@ -6,9 +6,11 @@ import {
   ownReportsSchema,
   reportChangesSchema,
   reportSchema,
+  SECOND_MS,
 } from "@townmend/core";
 import { callerOf } from "../http/access";
 import { NO_CONTENT, type Api } from "../http/api";
+import { repeatWhileListening } from "../http/jobs";
 import type { Parts } from "../parts";
 import { changeReport, deleteReport } from "./change";
 import { createReport } from "./create";
@@ -16,6 +18,7 @@ import { listOwnReports, readReport } from "./read";
 
 export function reportRoutes(api: Api, parts: Parts): void {
   const { store } = parts;
+  repeatWhileListening(api, SECOND_MS, () => store.reports.foldCounts());
 
   api.post(
     "/reports",

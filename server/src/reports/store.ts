@@ -53,7 +53,11 @@ export interface ReportStore {
     slice: Slice<ReportKey>,
   ): Promise<OwnReport[]>;
   countOwn(userId: string): Promise<StatusCounts>;
+  /** Tidies the kept counts, which makes them quicker to read and changes no result. */
+  foldCounts(): Promise<void>;
 }
+
+const CHANGES_PER_FOLD = 20_000;
 
 export function sqlReportStore(db: Database): ReportStore {
   return {
@@ -119,5 +123,12 @@ export function sqlReportStore(db: Database): ReportStore {
         )
         .where("userId", "=", userId)
         .executeTakeFirstOrThrow(),
+
+    async foldCounts() {
+      const fold = db.selectNoFrom(sql<number>`fold_counts(${CHANGES_PER_FOLD})`.as("taken"));
+      let taken;
+      do ({ taken } = await fold.executeTakeFirstOrThrow());
+      while (taken === CHANGES_PER_FOLD);
+    },
   };
 }

@@ -1,0 +1,31 @@
+-- Up Migration
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
+-- The staff queue. The included columns let the dashboard read the index alone.
+CREATE INDEX reports_by_status ON reports (municipality_id, status, submitted_at, reference);
+CREATE INDEX reports_by_category ON reports (municipality_id, category_id, status, submitted_at, reference)
+INCLUDE (submitted_on, closed_on, acknowledged_at, closed_at);
+CREATE INDEX reports_awaiting_reply ON reports (municipality_id, status, submitted_at, reference)
+WHERE awaiting_reply;
+
+-- ICU changes case as JavaScript does, whatever the database's locale. Upper case, because the
+-- lower case of a Greek sigma depends on where the word ends.
+CREATE FUNCTION caseless(value text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN upper(value COLLATE "und-x-icu");
+
+CREATE FUNCTION search_text(address text, note text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN caseless(address || E'\n' || coalesce(note, ''));
+
+-- As an array, the municipality fits a GIN index, and no other index can be chosen in its place.
+-- Every search reads through the list of entries not yet merged, so that list is kept short.
+CREATE INDEX reports_by_text ON reports USING gin ((ARRAY[municipality_id]), search_text(address, note) gin_trgm_ops)
+WITH (gin_pending_list_limit = 256);
+
+-- The portal. A tile is 2^8 public steps wide, and a box is read one column of tiles at a time.
+CREATE INDEX reports_by_place ON reports ((lng_steps >> 8), lat_steps, lng_steps)
+INCLUDE (submitted_on, submitted_at, id, category_id, is_public, status);
+CREATE INDEX reports_by_date ON reports (submitted_on, submitted_at, id)
+INCLUDE (lat_steps, lng_steps, category_id, status) WHERE is_public;
+
+-- An index answers alone only for pages that were vacuumed since they last changed.
+ALTER TABLE reports SET (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
