@@ -2,11 +2,19 @@ import type { Bbox, Point, Status } from "@townmend/core";
 import type { StyleProp, ViewStyle } from "react-native";
 
 /** `zoom` is the web map's: 0 shows the world in 256 px, 17 a few streets. */
-export type MapFocus = { centre: Point; zoom: number } | { bbox: Bbox };
-
-export interface MapViewport {
+export interface MapCamera {
   centre: Point;
   zoom: number;
+}
+
+export type MapFocus = MapCamera | { bbox: Bbox };
+
+export interface MapSize {
+  width: number;
+  height: number;
+}
+
+export interface MapViewport extends MapCamera, MapSize {
   bbox: Bbox;
 }
 
@@ -34,5 +42,7 @@ export interface TownMapProps {
   onViewChange?: (view: MapViewport) => void;
   /** A card in a scrolling page: the mouse wheel scrolls the page and does not zoom. */
   inPage?: boolean;
+  /** How much of the top and of the bottom floating controls cover. The map's own stay clear. */
+  inset?: number;
   style?: StyleProp<ViewStyle>;
 }
