@@ -34,23 +34,23 @@ export async function storePhoto(
   path: string,
 ): Promise<UploadedPhoto> {
   const { width, height, files } = await preparePhoto(path);
-  const key = randomUUID();
+  const photo = { key: randomUUID(), width, height, uploadedAt: clock().toISOString() };
   // The row comes first, so the sweep finds whatever a failure below leaves behind.
   await store.transaction(async (records) => {
-    const now = clock();
-    await requireUploadQuota(records, await lockCaller(records, owner), now);
-    await records.media.addLoose({
-      key,
-      ownerId: owner.id,
-      width,
-      height,
-      uploadedAt: now.toISOString(),
-    });
+    await requireUploadQuota(records, await lockCaller(records, owner), clock());
+    await records.media.addLoose({ ...photo, ownerId: owner.id });
   });
-  await Promise.all(SIZES.map((size) => photos.write(fileName(key, size), files[size]))).catch(
-    raiseOutage,
-  );
-  return { photoKey: key, width, height };
+
+  const writes = SIZES.map((size) => photos.write(fileName(photo.key, size), files[size]));
+  const failure = (await Promise.allSettled(writes)).find((write) => write.status === "rejected");
+  if (failure) {
+    // Left to the sweep at once, so that an outage uses up none of the day's uploads.
+    await store.transaction(async ({ media }) => {
+      if (await media.take(photo.key, owner.id)) await media.addLoose({ ...photo, ownerId: null });
+    });
+    raiseOutage(failure.reason);
+  }
+  return { photoKey: photo.key, width, height };
 }
 
 /** `viewer` is asked only for a photo that is not public. */
