@@ -10,6 +10,7 @@ import type { Api } from "./api";
 const GROUPS = { anyone: "Anyone", signedIn: "Signed in", citizen: "Citizens", staff: "Staff" };
 
 const describeRoute: SwaggerTransform = (input) => {
+  if (input.schema.hide) return input;
   const access = input.route.config?.access ?? "signedIn";
   const response = { ...(input.schema.response as object), default: errorReplySchema };
   const { url, schema } = jsonSchemaTransform({ ...input, schema: { ...input.schema, response } });
