@@ -1,6 +1,7 @@
 import { fileURLToPath } from "node:url";
 import { SECOND_MS } from "@townmend/core";
 import { smtpMailer } from "./accounts/mailer";
+import { explain } from "./admin/explain";
 import { buildServer } from "./build-server";
 import { connect } from "./database/connect";
 import { diskPhotoStore } from "./media/disk-photo-store";
@@ -29,16 +30,10 @@ function openPhotoStore(settings: Settings): PhotoStore {
 }
 
 /** Points the operator to the settings behind a step that failed. */
-function blame(settingNames: string): (cause: unknown) => never {
-  return (cause) => {
-    throw new Error(`Cannot use ${settingNames}`, { cause });
+function blame(settingNames: string): (error: Error) => never {
+  return (error) => {
+    throw new Error(`Cannot use ${settingNames}: ${explain(error.cause ?? error)}`);
   };
-}
-
-function explain(error: unknown): string {
-  if (error instanceof AggregateError) return error.errors.map(explain).join(", ");
-  if (!(error instanceof Error)) return String(error);
-  return error.cause ? `${error.message}: ${explain(error.cause)}` : error.message;
 }
 
 async function serve(): Promise<void> {
