@@ -19,3 +19,11 @@ export const PIN_PX = 46;
 
 /** Outlines, streets and the tile address change only when the operator changes them. */
 export const MAP_FRESH_MS = 10 * MINUTE_MS;
+
+/** A marker has no room for the word, and colour alone must not tell a status. */
+export const STATUS_ICONS = {
+  submitted: "priority-high",
+  acknowledged: "construction",
+  resolved: "check",
+  false: "close",
+} as const;

@@ -6,6 +6,14 @@ import { ZOOM } from "@/constants/map";
 import { cameraFor, viewportAt } from "@/utils/map-view";
 import { useMapSteering } from "./use-map-steering";
 
+const zooming = new WeakSet<LeafletMap>();
+
+/** In the middle of a zoom, Leaflet ignores a new view, and throws a little later if removed. */
+function afterZoom(map: LeafletMap, act: (map: LeafletMap) => void): void {
+  if (zooming.has(map)) map.once("zoomend", () => setTimeout(() => afterZoom(map, act)));
+  else act(map);
+}
+
 /** Runs Leaflet in the element that gets the ref, from the moment that element has a size. */
 export function useLeaflet(
   props: TownMapProps,
@@ -23,6 +31,7 @@ export function useLeaflet(
       attributionControl: false,
       trackResize: false,
     });
+    map.on({ zoomanim: () => zooming.add(map), zoomend: () => zooming.delete(map) });
     map.on("moveend", () => {
       const { x: width, y: height } = map.getSize();
       const camera = { centre: map.getCenter(), zoom: map.getZoom() };
@@ -44,12 +53,12 @@ export function useLeaflet(
     observer.observe(element);
     return () => {
       observer.disconnect();
-      map?.remove();
+      if (map) afterZoom(map, (still) => still.remove());
     };
   }, []);
 
-  useMapSteering(props, stage?.view, ({ centre, zoom }) =>
-    stage?.map.setView(nearestCopy(stage.map, centre), zoom),
-  );
+  useMapSteering(props, stage?.view, ({ centre, zoom }) => {
+    if (stage) afterZoom(stage.map, (map) => map.setView(nearestCopy(map, centre), zoom));
+  });
   return [container, stage];
 }

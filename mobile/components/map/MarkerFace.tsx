@@ -1,21 +1,13 @@
-import type { Status } from "@townmend/core";
 import type { ReactNode } from "react";
 import { Text, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
-import { Icon, type IconName } from "@/components/ui/Icon";
-import { PIN_PX } from "@/constants/map";
+import { Icon } from "@/components/ui/Icon";
+import { PIN_PX, STATUS_ICONS } from "@/constants/map";
 import { MARK } from "@/constants/mark";
 import { FONT, RADIUS, SIZE, tint } from "@/constants/theme";
 import { MAP } from "@/constants/wording/map";
 import { themed, useColors } from "@/hooks/use-theme";
 import type { MapMarker } from "./types";
-
-const STATUS_ICONS: Record<Status, IconName> = {
-  submitted: "priority-high",
-  acknowledged: "construction",
-  resolved: "check",
-  false: "close",
-};
 
 const HALO_PX = 6;
 

@@ -1,14 +1,6 @@
-import type { Point } from "@townmend/core";
 import { useMemo, useRef, useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import MapView, {
-  Circle,
-  Marker,
-  Polygon,
-  PROVIDER_GOOGLE,
-  type Camera,
-  type LatLng,
-} from "react-native-maps";
+import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
+import MapView, { Circle, PROVIDER_GOOGLE, type LatLng } from "react-native-maps";
 import { ZOOM } from "@/constants/map";
 import { GOOGLE_STYLES, MAP_COLORS } from "@/constants/map-colors";
 import { tint } from "@/constants/theme";
@@ -18,16 +10,10 @@ import { useMapTowns } from "@/hooks/use-map-towns";
 import { useColors, useScheme } from "@/hooks/use-theme";
 import { cameraFor, viewportAt } from "@/utils/map-view";
 import { MarkerFace, MIDDLE, PIN_TIP, PinFace } from "./MarkerFace";
+import { toCamera, toLatLng, toPoint } from "./phone/coordinates";
+import { DrawnMarker } from "./phone/DrawnMarker";
+import { Outlines } from "./phone/Outlines";
 import type { MapCamera, MapSize, TownMapProps } from "./types";
-
-const toLatLng = ({ lat, lng }: Point): LatLng => ({ latitude: lat, longitude: lng });
-const toPoint = ({ latitude, longitude }: LatLng): Point => ({ lat: latitude, lng: longitude });
-const toRing = (ring: number[][]): LatLng[] =>
-  ring.map(([lng = 0, lat = 0]) => toLatLng({ lat, lng }));
-
-function toCamera({ centre, zoom }: MapCamera): Camera {
-  return { center: toLatLng(centre), zoom, heading: 0, pitch: 0 };
-}
 
 export function TownMap(props: TownMapProps): ReactNode {
   const { label, focus, markers, pin, onMovePin, inset = 0, style } = props;
@@ -40,13 +26,26 @@ export function TownMap(props: TownMapProps): ReactNode {
   const towns = useMapTowns(view);
   useMapSteering(props, view, (next) => map.current?.animateCamera(toCamera(next)));
 
-  async function readCamera(): Promise<void> {
-    const shown = await map.current?.getCamera();
-    if (shown?.zoom) setCamera({ centre: toPoint(shown.center), zoom: shown.zoom });
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width > 0 && layout.height > 0) setSize(layout);
+  }
+
+  function readCamera(): void {
+    map.current?.getCamera().then(
+      ({ center, zoom = ZOOM.min }) => setCamera({ centre: toPoint(center), zoom }),
+      () => "a map that has just left the screen has no camera",
+    );
+  }
+
+  function placePin({ nativeEvent }: { nativeEvent: { coordinate: LatLng } }): void {
+    onMovePin?.(toPoint(nativeEvent.coordinate));
   }
 
   return (
-    <View style={style} onLayout={({ nativeEvent: { layout } }) => setSize(layout)}>
+    <View
+      style={[{ overflow: "hidden", backgroundColor: MAP_COLORS[scheme].land }, style]}
+      onLayout={measure}
+    >
       {size && (
         <MapView
           ref={map}
@@ -54,36 +53,35 @@ export function TownMap(props: TownMapProps): ReactNode {
           accessibilityLabel={label}
           initialCamera={toCamera(cameraFor(focus, size, inset))}
           customMapStyle={GOOGLE_STYLES[scheme]}
+          // Keeps Google's logo in sight. Android crashes on a padding set before the map is ready.
+          mapPadding={view && { top: inset, bottom: inset, left: 0, right: 0 }}
+          minZoomLevel={ZOOM.min}
           maxZoomLevel={ZOOM.max}
           rotateEnabled={false}
           pitchEnabled={false}
-          onMapReady={() => void readCamera()}
-          onRegionChangeComplete={() => void readCamera()}
-          onPress={({ nativeEvent }) => onMovePin?.(toPoint(nativeEvent.coordinate))}
+          toolbarEnabled={false}
+          moveOnMarkerPress={false}
+          onMapReady={readCamera}
+          onRegionChangeComplete={readCamera}
+          onPress={placePin}
+          // A tap on the name of a shop or park comes as this event alone.
+          onPoiClick={placePin}
           style={StyleSheet.absoluteFill}
         >
-          {towns.flatMap(({ id, boundary }) =>
-            boundary.coordinates.map(([outer = [], ...holes], part) => (
-              <Polygon
-                key={`${id} ${part}`}
-                coordinates={toRing(outer)}
-                holes={holes.map(toRing)}
-                fillColor={MAP_COLORS[scheme].covered}
-                strokeColor={MAP_COLORS[scheme].boundary}
-              />
-            )),
-          )}
+          <Outlines towns={towns} />
           {markers?.map((marker) => (
-            <Marker
-              key={marker.key}
+            <DrawnMarker
+              key={[marker.key, marker.status, marker.count, marker.selected, scheme].join()}
+              label={marker.label}
               coordinate={toLatLng(marker)}
               anchor={MIDDLE}
+              zIndex={marker.selected ? 1 : 0}
               onPress={marker.onPress}
             >
               <MarkerFace marker={marker} />
-            </Marker>
+            </DrawnMarker>
           ))}
-          {pin && (
+          {pin && pin.accuracyM > 0 && (
             <Circle
               center={toLatLng(pin)}
               radius={pin.accuracyM}
@@ -92,15 +90,16 @@ export function TownMap(props: TownMapProps): ReactNode {
             />
           )}
           {pin && (
-            <Marker
-              accessibilityLabel={MAP.pin}
+            <DrawnMarker
+              label={MAP.pin}
               coordinate={toLatLng(pin)}
               anchor={PIN_TIP}
+              zIndex={2}
               draggable={Boolean(onMovePin)}
-              onDragEnd={({ nativeEvent }) => onMovePin?.(toPoint(nativeEvent.coordinate))}
+              onDragEnd={placePin}
             >
               <PinFace />
-            </Marker>
+            </DrawnMarker>
           )}
         </MapView>
       )}

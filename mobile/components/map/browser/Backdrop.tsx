@@ -53,8 +53,10 @@ export function Backdrop({ markers, pin, inset }: Props): ReactNode {
 const useStyles = themed((colors) => ({
   credit: {
     position: "absolute",
-    right: 0,
-    paddingHorizontal: 10,
+    maxWidth: "75%",
+    margin: 6,
+    borderRadius: 6,
+    paddingHorizontal: 6,
     paddingVertical: 1,
     backgroundColor: colors.surface,
   },

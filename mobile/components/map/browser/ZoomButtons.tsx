@@ -9,17 +9,18 @@ import type { MapSize } from "../types";
 import { useStage } from "./stage";
 
 const GAP = 8;
+const MARGIN = 12;
 
 /** The part of the map that the buttons cover. */
-export function zoomButtonsRect({ width }: MapSize, inset: number): Rect {
-  const bottom = inset + 2 * (GAP + SIZE.touch);
-  return { left: width - GAP - SIZE.touch, top: inset, right: width, bottom };
+export function zoomButtonsRect({ width, height }: MapSize, inset: number): Rect {
+  const [right, bottom] = [width - MARGIN, height - inset - MARGIN];
+  return { left: right - SIZE.touch, top: bottom - GAP - 2 * SIZE.touch, right, bottom };
 }
 
 export function ZoomButtons({ inset }: { inset: number }): ReactNode {
   const { map, view } = useStage();
   return (
-    <Column gap={GAP} style={{ position: "absolute", top: inset + GAP, right: GAP }}>
+    <Column gap={GAP} style={{ position: "absolute", bottom: inset + MARGIN, right: MARGIN }}>
       <IconButton
         look="raised"
         icon="add"
