@@ -71,11 +71,12 @@ export function levelsFor(sample: Uint8Array, width: number): Levels {
   const range = lightest - darkest;
   const bulk = toneAt(0.9) - toneAt(0.1);
   const gain = heldBack(clamp(ENOUGH.bulk / bulk, ENOUGH.range / range, 1 / range), MAX_GAIN);
-  // The stretch turns about the shade, as far as that clips neither end. A dark photo gets a true
-  // black, or lifting it would leave a haze.
+  // Lifted as they are, a dark photo's deepest tones would turn into a grey haze.
+  const haze = content * clamp(WELL_LIT - shade, 0, shade / 4);
+  // The stretch keeps the shade or lightens it, as far as that clips neither end.
   const black = clamp(
-    shade - shade / gain,
-    Math.max(lightest - 1 / gain, WELL_LIT - shade),
+    shade - Math.max(shade, WELL_LIT) / gain,
+    Math.max(haze, lightest - 1 / gain),
     darkest,
   );
   const lift = heldBack(odds(WELL_LIT) / odds((shade - black) * gain), MAX_SLOPE / gain);
