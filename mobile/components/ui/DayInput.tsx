@@ -1,4 +1,4 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { parseISO } from "date-fns/parseISO";
 import { useState, type ReactNode } from "react";
 import { Platform } from "react-native";
@@ -22,14 +22,27 @@ export interface DayInputProps {
 export function DayInput({ label, value, onChange }: DayInputProps): ReactNode {
   const { box } = useFieldStyles();
   const { link } = useColors();
-  const [picking, setPicking] = useState(false);
+  const [unfolded, setUnfolded] = useState(false);
   const shown = value ? formatDay(value) : COMMON.anyDate;
+  const calendar = {
+    value: value ? parseISO(value) : new Date(),
+    onValueChange: (_: unknown, date: Date) => onChange(toDay(date)),
+  };
+
+  function pick(): void {
+    // As a component, Android's dialog would jump back to `value` whenever the screen refreshes.
+    if (Platform.OS === "android") return DateTimePickerAndroid.open(calendar);
+    // iOS's calendar opens with today selected, and reports no tap on the selected day.
+    if (!value) onChange(toDay(calendar.value));
+    setUnfolded(!value || !unfolded);
+  }
+
   return (
     <>
       <Row>
         <Touchable
           label={`${label}, ${shown}`}
-          onPress={() => setPicking(!picking)}
+          onPress={pick}
           style={[box, { flex: 1, justifyContent: "center" }]}
         >
           <Text color={value ? "ink" : "muted"}>{shown}</Text>
@@ -42,17 +55,8 @@ export function DayInput({ label, value, onChange }: DayInputProps): ReactNode {
           />
         )}
       </Row>
-      {picking && (
-        <DateTimePicker
-          value={value ? parseISO(value) : new Date()}
-          display={Platform.OS === "ios" ? "inline" : "default"}
-          accentColor={link}
-          onDismiss={() => setPicking(false)}
-          onValueChange={(_, date) => {
-            setPicking(false);
-            onChange(toDay(date));
-          }}
-        />
+      {unfolded && value !== undefined && (
+        <DateTimePicker {...calendar} display="inline" accentColor={link} />
       )}
     </>
   );
