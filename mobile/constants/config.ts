@@ -7,6 +7,7 @@ export const TIMEOUT_MS = {
   request: 15 * SECOND_MS,
   /** An upload may take any time, as long as it keeps moving. */
   stalledUpload: 30 * SECOND_MS,
+  export: 600 * SECOND_MS,
 } as const;
 
 /** How often what is on screen is asked for again. */

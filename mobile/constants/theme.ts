@@ -65,6 +65,7 @@ export const SIZE = {
   touch: 44,
   /** The widest that a column of content grows. */
   column: 680,
+  twoColumns: 1120,
   /** From this window width, list and detail stand side by side. */
   wideWindow: 1000,
 } as const;

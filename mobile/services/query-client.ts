@@ -27,6 +27,8 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+export const offlineCopyKey = (userId: string): string => accountKey(userId, "copy");
+
 export function offlineCopy(
   userId: string | undefined,
 ): PersistQueryClientProviderProps["persistOptions"] {
@@ -39,7 +41,7 @@ export function offlineCopy(
     },
   };
   return {
-    persister: createAsyncStoragePersister({ storage, key: accountKey(userId ?? "", "copy") }),
+    persister: createAsyncStoragePersister({ storage, key: offlineCopyKey(userId ?? "") }),
     maxAge: Infinity,
     buster: String(STORAGE_VERSION),
     hydrateOptions: { defaultOptions: { queries: KEPT_OFFLINE } },

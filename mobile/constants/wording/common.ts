@@ -29,6 +29,7 @@ export const COMMON = {
   clearFilters: "Clear filters",
   from: "From",
   to: "To",
+  period: (from = "Up", to = "today"): string => `${from} to ${to}`,
   anyDate: "Any date",
   clearDate: (label: string): string => `Clear the “${label}” date`,
   periodReversed: "The first date is after the last.",

@@ -1,0 +1,29 @@
+import { Directory, File, Paths } from "expo-file-system";
+
+/** Unsent photos, found by name alone: an update may move the app's folder. */
+export interface PhotoFiles {
+  keep(name: string, uri: string): Promise<void>;
+  /** A URI to show or upload, or undefined if the photo is gone. */
+  locate(name: string): Promise<string | undefined>;
+  remove(name: string): Promise<void>;
+}
+
+// The system empties the cache folder when it likes, but never the documents folder.
+const folder = (): Directory => new Directory(Paths.document, "unsent-photos");
+
+export const photoFiles: PhotoFiles = {
+  async keep(name, uri) {
+    folder().create({ idempotent: true });
+    await new File(uri).copy(new File(folder(), name));
+  },
+
+  async locate(name) {
+    const file = new File(folder(), name);
+    return file.exists ? file.uri : undefined;
+  },
+
+  async remove(name) {
+    const file = new File(folder(), name);
+    if (file.exists) file.delete();
+  },
+};

@@ -1,0 +1,53 @@
+import type { CreatedReport } from "@townmend/core";
+import { OUTBOX } from "@/constants/wording/outbox";
+import { ApiError, hasCode, type Http } from "@/services/http";
+import { uploadPhoto } from "@/services/media";
+import { sendReport } from "@/services/reports";
+import { chosenPhoto, type Draft } from "@/storage/draft";
+import type { Drafts } from "./drafts";
+
+export interface Courier {
+  http: Http;
+  drafts: Drafts;
+  photoPart: (uri: string) => Promise<Blob>;
+}
+
+/** One attempt: uploads the photo unless the server has it, then creates the report. */
+export async function deliver(
+  { http, drafts, photoPart }: Courier,
+  draft: Draft,
+  controller: AbortController,
+  onProgress: (fraction: number) => void,
+): Promise<CreatedReport> {
+  const { id, pin, category, suggestion, note, isPublic, timezone, deviceModel, capturedAt } =
+    draft;
+  if (!pin) throw new ApiError("invalid", OUTBOX.pinMissing);
+  const report = {
+    id,
+    ...pin,
+    categoryId: category?.id,
+    suggestion,
+    note,
+    isPublic,
+    timezone,
+    deviceModel,
+    capturedAt,
+  };
+  const create = (photoKey: string): Promise<CreatedReport> =>
+    sendReport(http, { ...report, photoKey }, controller.signal);
+
+  async function uploadAndCreate(): Promise<CreatedReport> {
+    const uri = await drafts.locatePhoto(chosenPhoto(draft));
+    const photo = uri && (await photoPart(uri).catch(() => undefined));
+    if (!photo) throw new ApiError("bad_photo", OUTBOX.photoLost);
+    const { photoKey } = await uploadPhoto(http, photo, controller, onProgress);
+    await drafts.change(id, { photoKey });
+    return create(photoKey);
+  }
+
+  if (!draft.photoKey) return uploadAndCreate();
+  return create(draft.photoKey).catch((error: unknown) => {
+    if (!hasCode(error, "photo_missing")) throw error;
+    return uploadAndCreate();
+  });
+}
