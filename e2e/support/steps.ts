@@ -22,3 +22,35 @@ export async function signIn(page, email, { codeFor }) {
   await expect(field(page, "Sign-in code")).toBeHidden();
   await expect(page.getByRole("main")).toBeVisible();
 }
+
+export const heading = (scope, name) => scope.getByRole("heading", { name, exact: true });
+
+export const dialog = (page) => page.getByRole("dialog");
+
+/** The entries of the timeline ("Progress") or of the thread ("Messages"). */
+export const entries = (page, name) => page.getByRole("list", { name }).getByRole("listitem");
+
+/** From Home to the Category screen. */
+export async function takePhoto(page) {
+  await tap(page, "Report a problem");
+  await tap(page, "Take photo");
+  await tap(page, "Next");
+}
+
+/** From Home to Review & Submit. */
+export async function draftReport(page, category = "Pothole") {
+  await takePhoto(page);
+  await tap(page, category);
+  await expect(heading(page, "Review & Submit")).toBeVisible();
+}
+
+export async function expectScore(page, points) {
+  await goToTab(page, "Home");
+  await expect(text(page, `${points} points`)).toBeVisible();
+}
+
+/** Resolves, marks false or hands over, from the sheet that asks for the note. */
+export async function confirmWithNote(page, action, note) {
+  await field(dialog(page), "Note to the citizen").fill(note);
+  await tap(dialog(page), action);
+}

@@ -3,14 +3,14 @@ import type { Role } from "@townmend/core";
 import { createURL } from "expo-linking";
 import { WEB_APP_PATH } from "@/constants/config";
 import { setDestination } from "@/stores/session";
-import { newId } from "@/utils/new-id";
 import type { StackRoutes } from "./routes";
 
 type Paths = LinkingOptions<StackRoutes>["config"];
 type State = ReturnType<typeof getStateFromPath>;
 
-/** Starts a report. It leads on to an address with the new draft's id. */
-export const NEW_REPORT_PATH = `${WEB_APP_PATH}/new`;
+/** Stands for the id of a draft that is yet to be made. */
+export const NEW_DRAFT = "report";
+export const NEW_REPORT_PATH = `${WEB_APP_PATH}/new/${NEW_DRAFT}/capture`;
 export const WELCOME_PATH = `${WEB_APP_PATH}/welcome`;
 
 const VISITOR_PATHS: Paths = {
@@ -50,12 +50,7 @@ const ACCOUNT_PATHS: Record<Role, Paths> = {
 
 /** The screens at an app path. A visitor who needs an account for it is asked to sign in first. */
 export function screensAt(path: string, role: Role | undefined): State {
-  if (role) {
-    return getStateFromPath(
-      path === NEW_REPORT_PATH ? `${path}/${newId()}/capture` : path,
-      ACCOUNT_PATHS[role],
-    );
-  }
+  if (role) return getStateFromPath(path, ACCOUNT_PATHS[role]);
   const open = getStateFromPath(path, VISITOR_PATHS);
   if (!open && (screensAt(path, "citizen") ?? screensAt(path, "staff"))) setDestination(path);
   return open ?? getStateFromPath(WELCOME_PATH, VISITOR_PATHS);

@@ -8,14 +8,7 @@ import {
   type NativeStackNavigationProp,
 } from "@react-navigation/native-stack";
 import type { PortalParams } from "@/utils/portal-params";
-
-/** All text, since they stand in the address. Lists are comma-separated. */
-export type QueueParams = Partial<
-  Record<
-    "status" | "category" | "q" | "awaitingReply" | "sort" | "from" | "to" | "view" | "report",
-    string
-  >
->;
+import type { QueueParams } from "@/utils/queue-params";
 
 export type TabRoutes = {
   Home: undefined;

@@ -8,6 +8,10 @@ export function Card({ style, ...rest }: ViewProps): ReactNode {
   return <View {...rest} style={[styles.surface, styles.padded, style]} />;
 }
 
+export function BrandCard({ children }: { children: ReactNode }): ReactNode {
+  return <View style={useStyles().brand}>{children}</View>;
+}
+
 /** Rows on one card, with a line between them. */
 export function RowGroup({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
@@ -27,6 +31,7 @@ const useStyles = themed((colors) => ({
     boxShadow: SHADOW.card,
     overflow: "hidden",
   },
+  brand: { gap: 14, padding: 18, borderRadius: RADIUS.hero, backgroundColor: colors.brand },
   padded: { padding: 16, gap: 12 },
   // Every row has a line above it. The first one's is pushed out of the card.
   rows: { marginTop: -1 },

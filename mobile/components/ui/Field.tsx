@@ -1,5 +1,5 @@
 import { textLength, type TextLimit } from "@townmend/core";
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 import { RADIUS, SIZE, TYPE } from "@/constants/theme";
 import { COMMON } from "@/constants/wording/common";
@@ -11,6 +11,7 @@ interface Props extends TextInputProps {
   label: string;
   value: string;
   error?: string;
+  ref?: Ref<TextInput>;
   /** Shows how many characters are left. Longer text is not cut off, so a paste loses nothing. */
   limit?: TextLimit;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { Children, type ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
 interface Props extends ViewProps {
@@ -27,7 +27,22 @@ export function Row({
   );
 }
 
+/** Puts its children side by side where there is room, and one below the other where there is not. */
+export function Columns({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Row wrap gap={18} style={styles.columns}>
+      {Children.map(children, (child) => (
+        <Column gap={18} style={styles.column}>
+          {child}
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
+  columns: { alignItems: "flex-start" },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 340 },
   fill: { flex: 1 },
   row: { flexDirection: "row", alignItems: "center" },
   wrap: { flexWrap: "wrap" },

@@ -21,7 +21,7 @@ export interface PaneProps {
   footer?: ReactNode;
   /** False for content that scrolls by itself, such as a list or a map. */
   scrolls?: boolean;
-  maxWidth?: number;
+  maxWidth?: number | "100%";
   children?: ReactNode;
 }
 
