@@ -1,24 +1,3 @@
-import { Command } from "commander";
-import { addAddressCommands, addStreetCommands } from "./addresses-and-streets";
-import { addCaseSystemCommands } from "./case-systems";
-import { addMigrateCommand } from "./database";
-import { explain } from "./explain";
-import { addMunicipalityCommands } from "./municipalities";
-import { addStaffCommands, addUserCommands } from "./people";
+import { runCommand } from "./run-command";
 
-const program = new Command("npm run admin --").description(
-  "The operator's commands. They work on the PostgreSQL database at DATABASE_URL.",
-);
-
-addMigrateCommand(program);
-addMunicipalityCommands(program);
-addAddressCommands(program);
-addStreetCommands(program);
-addStaffCommands(program);
-addUserCommands(program);
-addCaseSystemCommands(program);
-
-await program.parseAsync().catch((error: unknown) => {
-  console.error(`error: ${explain(error)}`);
-  process.exitCode = 1;
-});
+process.exitCode = await runCommand(process.argv.slice(2));

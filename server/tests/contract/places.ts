@@ -3,14 +3,8 @@ import { before, it } from "node:test";
 import { bboxAround, offsetPoint } from "@townmend/core";
 import fc from "fast-check";
 import { assertRefused } from "../support/client";
-import { polygon, ring } from "../support/population";
-
-const square = (...bbox) => polygon(ring(...bbox));
-const islands = (...boxes) => ({
-  type: "MultiPolygon",
-  coordinates: boxes.map((box) => [ring(...box)]),
-});
-const line = (...coordinates) => ({ type: "LineString", coordinates });
+import { ring } from "../support/population";
+import { islands, line, square } from "../support/shapes";
 
 export default function places(world) {
   let citizen;

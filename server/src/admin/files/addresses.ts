@@ -15,16 +15,19 @@ type Column = keyof typeof HEADERS;
 
 const REQUIRED: Column[] = ["LON", "LAT", "STREET"];
 const OPTIONAL: Column[] = ["NUMBER", "CITY"];
-const DECIMAL = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
+const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const MAX_LISTED_ROWS = 10;
 
 const indexOf = (cells: string[], column: Column): number =>
   cells.findIndex((cell) => HEADERS[column].test(cell.trim()));
 
+function degreesOf(text: string): number {
+  const plain = text.replace(",", ".").replace("−", "-");
+  return DECIMAL.test(plain) ? Number(plain) : NaN;
+}
+
 function pointOf(row: number, lonText: string, latText: string): Point {
-  const [lng = NaN, lat = NaN] = [lonText, latText].map((text) =>
-    DECIMAL.test(text) ? Number(text.replace(",", ".")) : NaN,
-  );
+  const [lng, lat] = [degreesOf(lonText), degreesOf(latText)];
   if (Math.abs(lng) <= 180 && Math.abs(lat) <= 90) return { lat, lng };
   const problem =
     Math.abs(lng) <= 90 && Math.abs(lat) <= 180
@@ -37,7 +40,8 @@ function pointOf(row: number, lonText: string, latText: string): Point {
 function addressReader(header: string[]): (row: CsvRow) => AddressPoint | undefined {
   const columns = [...REQUIRED, ...OPTIONAL].map((column) => indexOf(header, column));
   return ({ number, cells }) => {
-    if (cells.slice(header.length).some((cell) => cell.trim())) {
+    // One more is a separator that ends the row. Two more may be decimal commas without quotes.
+    if (cells.length > header.length + 1 || cells[header.length]?.trim()) {
       throw new Error(
         `Row ${number} has more cells than the header. Put quotes round values that hold the separator.`,
       );

@@ -1,7 +1,7 @@
 import type { Geometry } from "geojson";
 import type { NamedShape } from "../../municipalities/imports/shapes";
 import type { Feature } from "./geojson";
-import { placeNameSchema } from "./place-name";
+import { placeNameSchema, tidy } from "./place-name";
 
 type Kind = "Polygon" | "LineString";
 
@@ -54,7 +54,7 @@ function holds(geometry: Geometry, kind: Kind): boolean {
 }
 
 function textOf(value: unknown, where: string): string | undefined {
-  const text = typeof value === "string" || typeof value === "number" ? String(value).trim() : "";
+  const text = typeof value === "string" || typeof value === "number" ? tidy(String(value)) : "";
   if (!text) return undefined;
   const { data, error } = placeNameSchema.safeParse(text);
   if (error)

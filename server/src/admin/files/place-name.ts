@@ -1,7 +1,15 @@
 import { textSchema } from "@townmend/core";
+import { z } from "zod";
 
-/** Puts a text from a file on one line, with each letter spelled the one way that Unicode prefers. */
-export const tidy = (text: string): string => text.replace(/\s+/g, " ").trim().normalize();
+/** A file's text on one line, without control characters, and in Unicode's composed form. */
+export const tidy = (text: string): string =>
+  text
+    .replace(/[\s\p{Cc}]+/gu, " ")
+    .trim()
+    .normalize();
 
 /** A municipality's name or code, or a street's name. */
-export const placeNameSchema = textSchema({ min: 1, max: 150 }).transform(tidy);
+export const placeNameSchema = z
+  .string()
+  .overwrite(tidy)
+  .pipe(textSchema({ min: 1, max: 150 }));
