@@ -8,10 +8,7 @@ export function inImport<Result>(
   work: (trx: Database) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute(async (trx) => {
-    // PostGIS declares its functions costly, which would have PostgreSQL compile every statement.
-    await sql`
-      SELECT set_config('jit', 'off', true), pg_advisory_xact_lock(${table}::regclass::oid::bigint)
-    `.execute(trx);
+    await sql`SELECT pg_advisory_xact_lock(${table}::regclass::oid::bigint)`.execute(trx);
     return work(trx);
   });
 }
