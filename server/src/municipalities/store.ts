@@ -103,13 +103,18 @@ export function sqlMunicipalityStore(db: Database): MunicipalityStore {
     },
 
     async staffed(near, { exceptId, id, q, limit }) {
+      // Measuring a whole boundary on the globe is slow, so a flat estimate picks the few to measure.
       const { rows } = await sql<HandoverTarget>`
         SELECT id, name, country_code,
           ST_Distance(boundary::geography, ${at(near)}::geography, false) AS distance_m
-        FROM municipalities
-        WHERE active AND id <> ${exceptId} AND ${id ? sql`id = ${id}` : named(q)}
-          AND EXISTS (SELECT FROM users WHERE municipality_id = municipalities.id AND NOT blocked)
-        ORDER BY distance_m, name LIMIT ${limit}
+        FROM (
+          SELECT id, name, country_code, boundary FROM municipalities
+          WHERE active AND id <> ${exceptId} AND ${id ? sql`id = ${id}` : named(q)}
+            AND EXISTS (SELECT FROM users WHERE municipality_id = municipalities.id AND NOT blocked)
+          ORDER BY ST_ClosestPoint(boundary, ${at(near)})::geography <-> ${at(near)}::geography, name
+          LIMIT ${limit}
+        ) nearest
+        ORDER BY distance_m, name
       `.execute(db);
       return rows;
     },
