@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { PHOTO, type PhotoSize } from "@townmend/core";
 import pLimit from "p-limit";
-import sharp, { type Sharp } from "sharp";
+import sharp, { type OutputInfo, type Sharp } from "sharp";
 import { Refusal, unavailable } from "../refusal";
 
 interface PreparedPhoto {
@@ -19,6 +19,9 @@ sharp.cache(false);
 // Two at a time bounds memory, and leaves two of Node's four I/O threads to serve reads.
 const inTurn = pLimit(2);
 
+// A progressive JPEG is decoded whole, at up to 8 bytes a pixel, where others go by in strips.
+const alone = pLimit(1);
+
 function fitWithin(image: Sharp, edge: number): Sharp {
   return image.resize(edge, edge, { fit: "inside", withoutEnlargement: true });
 }
@@ -29,6 +32,14 @@ function encode(image: Sharp): Promise<Buffer> {
 
 function refuseDamaged(cause: unknown): never {
   throw new Refusal("bad_photo", "The photo is damaged or was cut short.", { cause });
+}
+
+function decode(image: Sharp): Promise<{ data: Buffer; info: OutputInfo }> {
+  return fitWithin(image, PHOTO.longEdgePx)
+    .toColourspace("srgb")
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+    .catch(refuseDamaged);
 }
 
 async function prepare(path: string): Promise<PreparedPhoto> {
@@ -45,11 +56,7 @@ async function prepare(path: string): Promise<PreparedPhoto> {
   }
 
   // Only bare sRGB pixels go on from here, so no metadata can reach a stored file.
-  const { data, info } = await fitWithin(image, PHOTO.longEdgePx)
-    .toColourspace("srgb")
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(refuseDamaged);
+  const { data, info } = await (declared.isProgressive ? alone(decode, image) : decode(image));
   const { width, height, channels } = info;
   const pixels = (): Sharp => sharp(data, { raw: { width, height, channels } });
 

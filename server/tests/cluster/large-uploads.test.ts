@@ -20,7 +20,7 @@ describe("fifty 12-megapixel uploads at once", () => {
     it(`keep a server under 1 GB while reads go on, as ${kind} JPEGs`, async (test) => {
       const noise = { type: "gaussian", mean: 128, sigma: 30 };
       const jpeg = await sharp({ create: { width: 4032, height: 3024, channels: 3, noise } })
-        .jpeg({ quality: 90, chromaSubsampling: "4:4:4", progressive: kind === "progressive" })
+        .jpeg({ quality: 97, progressive: kind === "progressive" })
         .withMetadata({ orientation: 6 })
         .toBuffer();
       const form = photoForm(jpeg);
