@@ -13,7 +13,8 @@ execSync("expo export --platform web", {
 await generateSW({
   globDirectory: "dist",
   globPatterns: ["**/*.{html,js,css,ttf,ico}"],
-  globIgnores: [],
+  // Offline there is nothing to show on a map of countries.
+  globIgnores: ["**/countries-*"],
   maximumFileSizeToCacheInBytes: 8 * 2 ** 20,
   navigateFallback: "index.html",
   clientsClaim: true,

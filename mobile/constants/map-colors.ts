@@ -4,7 +4,7 @@ const LIGHT = {
   sea: "#C5DDE3",
   land: "#E9E6DD",
   frontier: "#C9C2B0",
-  covered: "#F9CE7A38",
+  covered: "#FFE9B04D",
   boundary: "#C98A2E",
   street: "#FFFFFF",
   kerb: "#D8CDB4",
@@ -16,16 +16,16 @@ const LIGHT = {
 export type MapColors = typeof LIGHT;
 
 const DARK: MapColors = {
-  sea: "#111C22",
-  land: "#21201D",
+  sea: "#16262E",
+  land: "#151412",
   frontier: "#454138",
-  covered: "#F5A74214",
+  covered: "#F5A7420F",
   boundary: "#A8783A",
   street: "#4D473C",
-  kerb: "#1B1915",
+  kerb: "#12110F",
   streetName: "#E2DBC9",
   townName: "#F7B864",
-  halo: "#27241E",
+  halo: "#1B1915",
 };
 
 export const MAP_COLORS = { light: LIGHT, dark: DARK };

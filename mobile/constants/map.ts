@@ -7,8 +7,8 @@ export const ZOOM = {
   min: 1,
   /** From here the finer of the two coastlines is worth its download. */
   fineCoast: 5,
-  /** Closer than this, even the finer coastline is wrong enough to put a harbour town in the sea. */
-  lastCoast: 9,
+  /** Closer than this, a coastline is wrong enough to put a harbour town in the sea. */
+  lastCoast: { coarse: 7, fine: 9 },
   streets: 13,
   /** A few streets. A box, however small, is shown no closer. */
   close: 17,

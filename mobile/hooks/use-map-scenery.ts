@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import type { MapSettings } from "@townmend/core";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import type { MapViewport } from "@/components/map/types";
 import { MAP_FRESH_MS, ZOOM } from "@/constants/map";
 import { loadCountries } from "@/services/countries";
@@ -21,8 +21,10 @@ export function useMapScenery(view: MapViewport): Partial<MapSettings> & { scene
   const tiles = settings.data?.tiles;
   const drawsGround = !settings.isPending && !tiles;
 
-  const showsCoast = drawsGround && view.zoom <= ZOOM.lastCoast;
-  const detail = view.zoom < ZOOM.fineCoast ? "coarse" : "fine";
+  // The fine coast is a large download, which waits until somebody moves the map.
+  const [opening] = useState(view);
+  const detail = view === opening || view.zoom < ZOOM.fineCoast ? "coarse" : "fine";
+  const showsCoast = drawsGround && view.zoom <= ZOOM.lastCoast[detail];
   const { data: countries } = useQuery({
     queryKey: ["map", "countries", detail],
     queryFn: () => loadCountries(detail),

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import type { Category, CategoryIcon } from "@townmend/core";
 import type { MapViewport } from "@/components/map/types";
-import { fetchCategories } from "@/services/portal";
+import { fetchOfferedCategories } from "@/services/categories";
 import { useMapTowns } from "./use-map-towns";
 import { useHttp } from "./use-parts";
 
@@ -37,10 +37,10 @@ export function usePortalCategories(view: MapViewport | undefined): {
   const query = useQuery({
     queryKey: ["categories", "portal", townIds],
     async queryFn() {
-      const pages = await Promise.all(
-        [undefined, ...townIds].map((id) => fetchCategories(http, id)),
+      const offers = await Promise.all(
+        [undefined, ...townIds].map((id) => fetchOfferedCategories(http, id)),
       );
-      return byName(pages.flatMap(({ items }) => items));
+      return byName(offers.flat());
     },
   });
   return { query, globalOnly };

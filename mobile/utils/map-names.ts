@@ -30,6 +30,8 @@ const HALF_HEIGHT_PX = 8;
 const MAX_BEND_PX = 3.5;
 const REPEAT_PX = 520;
 const BORDER_OFFSET_PX = 13;
+/** Among this many towns, nobody could tell which name belongs to which speck. */
+const CROWD = { towns: 30, namedFromPx: 80 };
 /** Where a town's name tries to stand, seen from its centre, if a marker is in the way. */
 const TOWN_SHIFTS = [0, 12, -12, 24, -24, 36, -36, 48, -48, 60, -60].flatMap((y) =>
   [0, 24, -24].map((x) => ({ x, y })),
@@ -143,8 +145,15 @@ export function placeNames({ towns, streets }: Scenery, setting: NameSetting): P
     return names;
   }
 
+  const widthOf = ({ lines }: NamedShape): number =>
+    Math.max(...lines.map(({ left, right }) => right - left)) * worldPx(view.zoom);
+  const named =
+    towns.length <= CROWD.towns
+      ? towns
+      : towns.filter((town) => widthOf(town) >= CROWD.namedFromPx);
+
   // A town whose middle is out of view is named along its side of the border.
-  const townNames = towns.flatMap((town): PlacedName[] => {
+  const townNames = named.flatMap((town): PlacedName[] => {
     const [middle, width] = [pixelIn(view, town.centre), measure(town.name, "town")];
     const spot = TOWN_SHIFTS.map(({ x, y }) => ({
       x: middle.x + x,

@@ -1,6 +1,7 @@
 import type { Bbox, PublicReport } from "@townmend/core";
 import { use, useEffect, useRef, type ReactNode } from "react";
 import type { FlatList } from "react-native";
+import { PublicReportRow } from "@/components/report/PublicReportRow";
 import { PagedList } from "@/components/ui/PagedList";
 import { Section } from "@/components/ui/Section";
 import { StateMessage } from "@/components/ui/StateMessage";
@@ -9,7 +10,6 @@ import { TabBarCover } from "@/hooks/use-layout";
 import { useFollowingView, usePortalReports } from "@/hooks/use-portal-reports";
 import type { Portal } from "@/hooks/use-portal-state";
 import { noReports } from "./no-reports";
-import { PublicReportRow } from "./PublicReportRow";
 
 interface Props {
   portal: Portal;

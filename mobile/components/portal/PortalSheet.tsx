@@ -2,6 +2,7 @@ import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { PublicReport } from "@townmend/core";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { PublicReportRow } from "@/components/report/PublicReportRow";
 import { FailureBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { RowGroup } from "@/components/ui/Card";
@@ -19,7 +20,6 @@ import { PORTAL } from "@/constants/wording/portal";
 import { usePortalReport, usePortalReports } from "@/hooks/use-portal-reports";
 import type { Portal } from "@/hooks/use-portal-state";
 import { formatDay } from "@/utils/dates";
-import { PublicReportRow } from "./PublicReportRow";
 
 const GONE = <StateMessage icon="visibility-off" title={PORTAL.goneTitle} hint={PORTAL.goneHint} />;
 

@@ -11,9 +11,9 @@ export async function serveWebApp(api: Api, root: string): Promise<void> {
   await api.register(fastifyStatic, { root, serve: false, preCompressed: true });
   const schema = { hide: true };
 
-  for (const path of ["/", "/portal", "/app"]) {
+  for (const path of ["/", "/portal", "/portal/", "/app"]) {
     api.get(path, { schema }, (request, reply) =>
-      reply.redirect(`${BASE}portal${request.url.slice(path.length)}`),
+      reply.redirect(request.url.replace(/^[^?]*/, `${BASE}portal`)),
     );
   }
 
