@@ -7,9 +7,9 @@ import type { ViewfinderProps } from "./device";
 /** expo-camera asks for no size, and browsers then give 640 by 480. */
 const RESOLUTION = {
   width: { ideal: PHOTO.longEdgePx },
-  height: { ideal: PHOTO.longEdgePx },
-  // The nearest of the camera's own sizes, not a square cut from it.
-  resizeMode: "none",
+  height: { ideal: (PHOTO.longEdgePx * 3) / 4 },
+  // The nearest of the camera's own sizes, not a piece cut from one.
+  resizeMode: { exact: "none" },
 };
 
 const nextPaint = (): Promise<number> => new Promise(requestAnimationFrame);
