@@ -1,13 +1,13 @@
 import { Figtree_400Regular } from "@expo-google-fonts/figtree/400Regular";
 import { Figtree_600SemiBold } from "@expo-google-fonts/figtree/600SemiBold";
 import { Figtree_800ExtraBold } from "@expo-google-fonts/figtree/800ExtraBold";
-import MaterialIcons from "@expo/vector-icons/MaterialIcons";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, type ReactNode } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { MaterialIcons } from "@/constants/icon-set";
 import { FONT } from "@/constants/theme";
 import { PartsContext, type AppParts } from "@/hooks/use-parts";
 import { useColors } from "@/hooks/use-theme";

@@ -1,6 +1,6 @@
-import MaterialIcons from "@expo/vector-icons/MaterialIcons";
 import type { ComponentProps, ReactNode } from "react";
 import { View } from "react-native";
+import { MaterialIcons } from "@/constants/icon-set";
 import { tint, type ColorName } from "@/constants/theme";
 import { useColors } from "@/hooks/use-theme";
 
