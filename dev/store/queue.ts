@@ -29,7 +29,12 @@ export function memoryQueue(tables: MemoryTables): QueueStore {
   return {
     list,
     listForExport: list,
-    tallies: async (id) => reportsOf(id).map((report) => ({ ...report, count: 1 })),
+    tallies: async (id, categoryIds) =>
+      reportsOf(id).map((report) => ({
+        ...report,
+        inCategories: categoryIds?.includes(report.categoryId) ?? true,
+        count: 1,
+      })),
     openIn: async (bbox, id) =>
       reportsOf(id)
         .filter((report) => isOpen(report.status) && bboxContains(bbox, report))

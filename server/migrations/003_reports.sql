@@ -86,10 +86,21 @@ CREATE TABLE category_suggestions (
   id uuid PRIMARY KEY,
   user_id uuid REFERENCES users ON DELETE SET NULL,
   report_id uuid NOT NULL UNIQUE REFERENCES reports ON DELETE CASCADE,
+  -- A copy of reports.municipality_id, maintained by the move_suggestion trigger.
+  municipality_id uuid NOT NULL,
   name text NOT NULL CHECK (char_length(trimmed(name)) BETWEEN 3 AND 40),
   reason text NOT NULL CHECK (char_length(trimmed(reason)) <= 200),
   state text NOT NULL CHECK (state IN ('pending', 'accepted', 'rejected')),
   created_at timestamptz(3) NOT NULL
 );
 CREATE INDEX category_suggestions_by_user ON category_suggestions (user_id);
-CREATE INDEX category_suggestions_pending ON category_suggestions (report_id) WHERE state = 'pending';
+CREATE INDEX category_suggestions_pending ON category_suggestions (municipality_id) WHERE state = 'pending';
+
+CREATE FUNCTION move_suggestion() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE category_suggestions SET municipality_id = NEW.municipality_id WHERE report_id = NEW.id;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER move_suggestion AFTER UPDATE OF municipality_id ON reports
+FOR EACH ROW EXECUTE FUNCTION move_suggestion();

@@ -44,6 +44,7 @@ CREATE TABLE messages (
   at timestamptz(3) NOT NULL
 );
 CREATE INDEX messages_by_report ON messages (report_id);
+CREATE INDEX messages_unread ON messages (report_id) WHERE NOT read_by_citizen;
 CREATE INDEX messages_by_author ON messages (author_id, at);
 
 CREATE TABLE handovers (
@@ -100,6 +101,7 @@ CREATE TABLE notifications (
 );
 CREATE INDEX notifications_by_user ON notifications (user_id, seq);
 CREATE INDEX notifications_by_report ON notifications (report_id);
+CREATE INDEX notifications_unread ON notifications (user_id, report_id) WHERE kind <> 'message' AND NOT read;
 
 CREATE FUNCTION require_staff(staff_id uuid, report reports) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN

@@ -1,5 +1,4 @@
 -- Up Migration
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
 -- The staff queue. The included columns let the dashboard read the index alone.
 CREATE INDEX reports_by_status ON reports (municipality_id, status, submitted_at, reference);
@@ -16,9 +15,32 @@ RETURN upper(value COLLATE "und-x-icu");
 CREATE FUNCTION search_text(address text, note text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN caseless(address || E'\n' || coalesce(note, ''));
 
--- As an array, the municipality fits a GIN index, and no other index can be chosen in its place.
+-- Three characters from each position of a text. Unlike pg_trgm's, these also find one or two
+-- characters, which make a word in Chinese or Japanese, and each municipality has its own.
+CREATE FUNCTION trigrams(municipality_id uuid, value text, count integer) RETURNS text[]
+LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
+DECLARE
+  prefix text := left(municipality_id::text, 4);
+BEGIN
+  RETURN ARRAY(SELECT prefix || substr(value, generate_series(1, count), 3));
+END $$;
+
+CREATE FUNCTION search_keys(municipality_id uuid, value text) RETURNS tsvector
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN array_to_tsvector(trigrams(municipality_id, value, length(value)));
+
+-- Matches the keys of every text that holds `sought`, and of a few others.
+CREATE FUNCTION search_query(municipality_id uuid, sought text) RETURNS tsquery
+LANGUAGE sql IMMUTABLE PARALLEL SAFE RETURN (
+  SELECT string_agg(
+    format($$'%s'%s$$, regexp_replace(trigram, $$['\\]$$, '\&\&', 'g'), CASE WHEN length(sought) < 3 THEN ':*' END),
+    ' & '
+  )::tsquery
+  FROM unnest(trigrams(municipality_id, sought, greatest(1, length(sought) - 2))) trigram
+);
+
 -- Every search reads through the list of entries not yet merged, so that list is kept short.
-CREATE INDEX reports_by_text ON reports USING gin ((ARRAY[municipality_id]), search_text(address, note) gin_trgm_ops)
+CREATE INDEX reports_by_text ON reports USING gin (search_keys(municipality_id, search_text(address, note)))
 WITH (gin_pending_list_limit = 256);
 
 -- The portal. A tile is 2^8 public steps wide, and a box is read one column of tiles at a time.

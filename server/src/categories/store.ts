@@ -46,18 +46,24 @@ export function sqlCategoryStore(db: Database): CategoryStore {
     },
 
     async addSuggestion(suggestion) {
-      await db.insertInto("categorySuggestions").values(suggestion).execute();
+      const municipalityId = db
+        .selectFrom("reports")
+        .select("municipalityId")
+        .where("id", "=", suggestion.reportId);
+      await db
+        .insertInto("categorySuggestions")
+        .values({ ...suggestion, municipalityId })
+        .execute();
     },
 
     suggestions: (municipalityId, match) =>
       db
-        .selectFrom("categorySuggestions as s")
-        .innerJoin("reports", "reports.id", "s.reportId")
-        .selectAll("s")
+        .selectFrom("categorySuggestions")
+        .selectAll()
         .where("municipalityId", "=", municipalityId)
-        .where("id" in match ? sql<boolean>`s.id = ${match.id}` : sql<boolean>`state = 'pending'`)
+        .where("id" in match ? sql<boolean>`id = ${match.id}` : sql<boolean>`state = 'pending'`)
         .orderBy("createdAt")
-        .orderBy("s.id")
+        .orderBy("id")
         .execute(),
 
     async setSuggestionState(id, state) {

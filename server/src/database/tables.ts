@@ -169,7 +169,7 @@ export interface Tables {
   signInCodes: SignInCodeRow;
   sessions: SessionRow;
   categories: Category;
-  categorySuggestions: SuggestionRow;
+  categorySuggestions: SuggestionRow & { municipalityId: string };
   loosePhotos: LoosePhotoRow;
   submissions: SubmissionRow;
   reports: Filled<ReportRow, NewReportRow>;

@@ -87,7 +87,8 @@ export function sqlGameStore(db: Database): GameStore {
 
     async ledger(userId, slice) {
       const { rows } = await sql<Sequenced<ScoreEvent>>`
-        SELECT id, seq, points, reason, report_id, at, ${CATEGORY_NAME} AS category_name
+        SELECT id, seq, points, reason, report_id, iso_instant(at) AS at,
+          ${CATEGORY_NAME} AS category_name
         FROM ${newestOf("score_events", userId, slice)}
       `.execute(db);
       return rows;
@@ -95,7 +96,7 @@ export function sqlGameStore(db: Database): GameStore {
 
     async notifications(userId, slice) {
       const { rows } = await sql<Sequenced<Notice>>`
-        SELECT id, seq, kind, report_id, status, at, ${CATEGORY_NAME} AS category_name,
+        SELECT id, seq, kind, report_id, status, iso_instant(at) AS at, ${CATEGORY_NAME} AS category_name,
           (SELECT name FROM municipalities WHERE id = e.municipality_id) AS municipality_name,
           coalesce((SELECT read_by_citizen FROM messages WHERE id = e.message_id), read) AS read
         FROM ${newestOf("notifications", userId, slice)}

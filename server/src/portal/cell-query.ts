@@ -40,17 +40,17 @@ function wholeTiles(filter: ReportFilter, tiles: Bbox[]): Sql[] {
 }
 
 /** Counts report by report in the occupied tiles that the box's edge or the grid cuts through. */
-function cutTiles(filter: ReportFilter, boxes: Bbox[], whole: Bbox[]): Sql {
+function selectPartialTiles(filter: ReportFilter, box: Bbox, whole: Bbox[]): Sql {
   return sql`
     SELECT found.* FROM (
       SELECT DISTINCT x, y FROM tile_counts
-      WHERE ${ofKind(filter)} AND ${inBoxes(boxes.map(tilesTouching), sql`x`, sql`y`)}
+      WHERE ${ofKind(filter)} AND ${inBoxes([tilesTouching(box)], sql`x`, sql`y`)}
         AND NOT ${inBoxes(whole, sql`x`, sql`y`)}
     ) tile, LATERAL (
       SELECT ${OF_REPORT} FROM reports
       WHERE ${tileOf(sql`lng_steps`)} = x
         AND lat_steps >= ${firstStep(sql`y`)} AND lat_steps < ${firstStep(sql`y + 1`)}
-        AND ${allOf(sql`is_public`, onSteps(boxes), ofKind(filter), during(filter))} OFFSET 0
+        AND ${allOf(sql`is_public`, onSteps([box]), ofKind(filter), during(filter))} OFFSET 0
     ) found`;
 }
 
@@ -60,7 +60,7 @@ export function cellQuery(filter: ReportFilter, level: number): Sql {
   const whole = level >= TILE_LEVEL ? boxes.map(tilesWithin) : [];
   const sources = [
     ...(whole.length > 0 ? wholeTiles(filter, whole) : []),
-    cutTiles(filter, boxes, whole),
+    ...boxes.map((box) => selectPartialTiles(filter, box, whole)),
   ];
   return sql`
     SELECT lng >> ${level} AS x, lat >> ${level} AS y, sum(count) AS count,

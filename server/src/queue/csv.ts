@@ -4,7 +4,7 @@ import type { Records } from "../store";
 import type { QueueSearch } from "./search";
 import type { ExportRow } from "./store";
 
-const ROWS_PER_READ = 500;
+const ROWS_PER_READ = 200;
 
 const COLUMNS: Record<string, (row: ExportRow) => string | number | null> = {
   id: (row) => row.id,

@@ -20,9 +20,9 @@ export async function readQueue(
 ): Promise<QueuePage> {
   const [page, tallies] = await Promise.all([
     readPage(query, BY_SUBMISSION, (slice) => queue.list(searchOf(staff, query), slice)),
-    queue.tallies(staff.municipalityId),
+    queue.tallies(staff.municipalityId, query.category),
   ]);
-  const chosen = tallies.filter(({ categoryId }) => query.category?.includes(categoryId) ?? true);
+  const chosen = tallies.filter(({ inCategories }) => inCategories);
   return {
     ...page,
     counts: sumByStatus(tallies),

@@ -11,13 +11,14 @@ export const CATEGORY_REF = sql`(
 /** A `ReportSummary`. */
 export const SUMMARY_COLUMNS = sql`
   r.id, r.reference::text, r.municipality_id, r.category_id, ${CATEGORY_REF} AS category, r.note,
-  r.photo_key, r.lat, r.lng, r.address, r.status, r.is_public, r.submitted_at`;
+  r.photo_key, r.lat, r.lng, r.address, r.status, r.is_public,
+  iso_instant(r.submitted_at) AS submitted_at`;
 
 /** An `OwnReport`. */
 export const OWN_COLUMNS = sql`${SUMMARY_COLUMNS},
   (SELECT count(*) FROM messages WHERE report_id = r.id AND NOT read_by_citizen) AS unread_messages,
-  (SELECT count(*) FROM notifications WHERE report_id = r.id AND kind <> 'message' AND NOT read)
-    AS unread_updates`;
+  (SELECT count(*) FROM notifications
+    WHERE user_id = r.user_id AND report_id = r.id AND kind <> 'message' AND NOT read) AS unread_updates`;
 
 const displayName = (column: string): RawBuilder<unknown> =>
   sql`(SELECT display_name FROM users WHERE id = ${sql.ref(column)})`;

@@ -29,16 +29,3 @@ export function inBoxes(boxes: Bbox[], x: Sql, y: Sql): Sql {
   );
   return sql`(${sql.join([sql`false`, ...sides], sql` OR `)})`;
 }
-
-/**
- * A page under a filter whose index is not in the list's order. Where many reports match, a short
- * `walk` along the list fills the page. Where it does not, few match, so `lookUp` can afford to
- * find and sort them all. The planner would have to guess which holds.
- */
-export function walkOrLookUp(walk: Sql, lookUp: Sql, limit: number): Sql {
-  return sql`
-    WITH walked AS (${walk} LIMIT ${limit})
-    SELECT * FROM walked WHERE (SELECT count(*) FROM walked) = ${limit}
-    UNION ALL
-    SELECT * FROM (${lookUp} LIMIT ${limit}) found WHERE (SELECT count(*) FROM walked) < ${limit}`;
-}

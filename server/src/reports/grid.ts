@@ -34,8 +34,8 @@ export function onSteps(boxes: Bbox[]): Sql {
   return inBoxes(boxes, sql`lng_steps`, sql`lat_steps`);
 }
 
-/** The reports on these steps, as a table that is read through the index of places. */
-export function reportsOn(boxes: Bbox[], condition: Sql): Sql {
+/** `boxes` are in public steps. OFFSET 0 forces the planner to use `reports_by_place`. */
+export function selectIdsInBoxes(boxes: Bbox[], condition: Sql): Sql {
   const sides = boxes.map(
     (box) => sql`
       SELECT found.* FROM generate_series(${box[0] >> TILE_LEVEL}::int, ${box[2] >> TILE_LEVEL}) x, LATERAL (
@@ -43,5 +43,5 @@ export function reportsOn(boxes: Bbox[], condition: Sql): Sql {
         WHERE ${tileOf(sql`lng_steps`)} = x AND ${onSteps([box])} AND ${condition} OFFSET 0
       ) found`,
   );
-  return sql`(${sql.join(sides, sql` UNION ALL `)}) placed`;
+  return sql`SELECT id FROM (${sql.join(sides, sql` UNION ALL `)}) located`;
 }
