@@ -6,14 +6,15 @@ import { App } from "@/app/App";
 import { deviceCamera } from "@/services/camera";
 import { devicePosition } from "@/services/position";
 
-// The web app is served by its own API. A phone build takes the address from app.config.js.
-const apiUrl =
-  Platform.OS === "web"
-    ? window.location.origin
-    : (Constants.expoConfig?.extra as { apiUrl: string }).apiUrl;
+function getApiUrl(): string {
+  if (Platform.OS === "web") return window.location.origin;
+  const { apiUrl } = Constants.expoConfig?.extra as { apiUrl?: string };
+  if (!apiUrl) throw new Error("expoConfig.extra.apiUrl is undefined. Set API_URL and rebuild.");
+  return apiUrl;
+}
 
 function Townmend(): ReactNode {
-  return <App apiUrl={apiUrl} camera={deviceCamera} position={devicePosition} />;
+  return <App apiUrl={getApiUrl()} camera={deviceCamera} position={devicePosition} />;
 }
 
 registerRootComponent(Townmend);
