@@ -13,8 +13,8 @@ import { createOutbox, type Clock } from "@/stores/outbox";
 
 const clock: Clock = {
   now: () => Date.now(),
-  setAlarm(at, ring) {
-    const timer = setTimeout(ring, at - Date.now());
+  setTimer(dueAtMs, callback) {
+    const timer = setTimeout(() => void callback(), dueAtMs - Date.now());
     return () => clearTimeout(timer);
   },
 };

@@ -7,8 +7,8 @@ import { dueAt, nextDelivery, type DeliveryEvent } from "./delivery";
 
 export interface Clock {
   now(): number;
-  /** Gives a function that cancels the alarm. */
-  setAlarm(at: number, ring: () => void): () => void;
+  /** Runs `callback` at the epoch time `dueAtMs`. Returns a function that cancels the timer. */
+  setTimer(dueAtMs: number, callback: () => Promise<void>): () => void;
 }
 
 interface OutboxParts extends Courier {
@@ -42,7 +42,7 @@ export function createOutbox(parts: OutboxParts): Outbox {
   let stopped = false;
   let wakes = 0;
   let controller = new AbortController();
-  let cancelAlarm: (() => void) | undefined;
+  let cancelTimer: (() => void) | undefined;
   let lastRun = Promise.resolve();
 
   async function apply(id: string, event: DeliveryEvent): Promise<void> {
@@ -71,13 +71,13 @@ export function createOutbox(parts: OutboxParts): Outbox {
   }
 
   async function sendWhatIsDue(): Promise<void> {
-    cancelAlarm?.();
+    cancelTimer?.();
     while (!stopped && isOnline()) {
       const { all } = drafts.store.getState();
       const due = all.findLast(({ delivery }) => dueAt(delivery) <= clock.now());
       if (!due) {
         const next = Math.min(...all.map(({ delivery }) => dueAt(delivery)));
-        if (next < Infinity) cancelAlarm = clock.setAlarm(next, () => void run());
+        if (next < Infinity) cancelTimer = clock.setTimer(next, run);
         return;
       }
       await attempt(due);
@@ -108,7 +108,7 @@ export function createOutbox(parts: OutboxParts): Outbox {
 
     stop() {
       stopped = true;
-      cancelAlarm?.();
+      cancelTimer?.();
       controller.abort();
     },
   };
