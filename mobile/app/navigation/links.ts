@@ -2,7 +2,7 @@ import { getStateFromPath, type LinkingOptions } from "@react-navigation/native"
 import type { Role } from "@townmend/core";
 import { createURL } from "expo-linking";
 import { WEB_APP_PATH } from "@/constants/config";
-import { setDestination } from "@/stores/session";
+import { setDestination, useSession } from "@/stores/session";
 import type { StackRoutes } from "./routes";
 
 type Paths = LinkingOptions<StackRoutes>["config"];
@@ -51,9 +51,14 @@ const ACCOUNT_PATHS: Record<Role, Paths> = {
 /** The screens at an app path. A visitor who needs an account for it is asked to sign in first. */
 export function screensAt(path: string, role: Role | undefined): State {
   if (role) return getStateFromPath(path, ACCOUNT_PATHS[role]);
-  const open = getStateFromPath(path, VISITOR_PATHS);
-  if (!open && (screensAt(path, "citizen") ?? screensAt(path, "staff"))) setDestination(path);
-  return open ?? getStateFromPath(WELCOME_PATH, VISITOR_PATHS);
+  const publicState = getStateFromPath(path, VISITOR_PATHS);
+  if (publicState) return publicState;
+
+  // After a sign-out, `path` is the previous account's URL and must not redirect the next one.
+  const hasSignedOut = useSession.getState().ending === "signedOut";
+  const accountState = screensAt(path, "citizen") ?? screensAt(path, "staff");
+  if (accountState && !hasSignedOut) setDestination(path);
+  return getStateFromPath(WELCOME_PATH, VISITOR_PATHS);
 }
 
 export function linksFor(role: Role | undefined): LinkingOptions<StackRoutes> {
