@@ -20,8 +20,8 @@ export interface Queue extends SteadyList {
   settle: () => Promise<unknown>;
 }
 
-/** The next page is fetched once the open report is among this many last rows. */
-const LOOK_AHEAD = 5;
+/** The next page is fetched once the open report is within this many rows of the list's end. */
+const PREFETCH_ROW_COUNT = 20;
 
 export function useQueue(filter: QueueFilter, enabled: boolean): Queue {
   const http = useHttp();
@@ -35,7 +35,8 @@ export function useQueue(filter: QueueFilter, enabled: boolean): Queue {
     gcTime: 0,
     ...PAGED,
   });
-  const { data, hasNextPage, isFetching, isError, isPlaceholderData, fetchNextPage } = query;
+  const { data, hasNextPage, isFetchingNextPage, isError, isPlaceholderData, fetchNextPage } =
+    query;
 
   const listId = isPlaceholderData ? undefined : JSON.stringify(filter);
   const [shown, setShown] = useState<SteadyList & { data?: typeof data; listId?: string }>(NO_ROWS);
@@ -55,11 +56,12 @@ export function useQueue(filter: QueueFilter, enabled: boolean): Queue {
   }, [rows]);
 
   const nearEnd = useQueueOrder(({ openId }) =>
-    rows.slice(-LOOK_AHEAD).some(({ id }) => id === openId),
+    rows.slice(-PREFETCH_ROW_COUNT).some(({ id }) => id === openId),
   );
+  // Every action starts a refetch, so this cancels a running refetch instead of waiting for it.
   useEffect(() => {
-    if (nearEnd && hasNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [nearEnd, hasNextPage, isFetching, isError, fetchNextPage]);
+    if (nearEnd && hasNextPage && !isFetchingNextPage && !isError) void fetchNextPage();
+  }, [nearEnd, hasNextPage, isFetchingNextPage, isError, fetchNextPage]);
 
   return { query, rows, arrived, settle: () => query.refetch().then(() => setShown(NO_ROWS)) };
 }

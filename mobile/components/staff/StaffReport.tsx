@@ -49,17 +49,17 @@ export function StaffReport({
           <Note text={report.note} />
           <SuggestionCard suggestion={report.suggestion} />
         </>
-        <PlaceCard pin={report} address={report.address} />
+        <>
+          <PlaceCard pin={report} address={report.address} />
+          <OpenNearby report={report} onOpen={onOpen} />
+        </>
       </Columns>
       <Columns>
         <>
-          <Timeline report={report} />
           <StaffMessages report={report} />
+          <Timeline report={report} />
         </>
-        <>
-          <ManageReport report={report} onHandedOver={onHandedOver} />
-          <OpenNearby report={report} onOpen={onOpen} />
-        </>
+        <ManageReport report={report} onHandedOver={onHandedOver} />
       </Columns>
     </Pane>
   );

@@ -50,6 +50,8 @@ export function PagedList<Item extends { id: string }>({
       onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
       refreshing={pulled && !query.isPaused}
       onRefresh={() => void refresh()}
+      // The default of 21 viewports mounts over 100 rows, and downloads a thumbnail for each.
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       contentContainerStyle={[styles.content, { paddingBottom }]}

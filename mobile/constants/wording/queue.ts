@@ -85,6 +85,7 @@ export const STAFF = {
   awaitingHint: "The citizen wrote last.",
   nobodyToWrite: "The reporter has deleted their account.",
   nearby: "Other open reports near by",
+  showAllNearby: (count: number): string => `Show all ${count}`,
   away: (distance: string): string => `${distance} away`,
   manage: "Manage",
   correctCategory: "Correct the category",
