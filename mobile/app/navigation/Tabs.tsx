@@ -11,7 +11,7 @@ import type { IconName } from "@/components/ui/Icon";
 import { TAB_BAR_COVER, TabBar, type TabItem } from "@/components/ui/TabBar";
 import { TABS } from "@/constants/wording/tabs";
 import { useOfferedCategories } from "@/hooks/use-categories";
-import { TabBarCover } from "@/hooks/use-layout";
+import { TabBarCover, useIsWide } from "@/hooks/use-layout";
 import { usePushMessages } from "@/hooks/use-push";
 import { useStartReport } from "@/hooks/use-start-report";
 import { useUser } from "@/hooks/use-user";
@@ -39,10 +39,15 @@ interface Props {
 }
 
 function Tabs({ unread, middle, children }: Props): ReactNode {
+  const isWide = useIsWide();
   return (
-    <TabBarCover value={TAB_BAR_COVER}>
+    <TabBarCover value={isWide ? 0 : TAB_BAR_COVER}>
       <Tab.Navigator
-        screenOptions={({ route }) => ({ headerShown: false, title: TABS[route.name] })}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          title: TABS[route.name],
+          tabBarPosition: isWide ? "left" : "bottom",
+        })}
         tabBar={({ state, navigation }) => {
           const items = state.routes.map(({ name, params }, index): TabItem => ({
             label: TABS[name as keyof TabRoutes],
@@ -52,7 +57,7 @@ function Tabs({ unread, middle, children }: Props): ReactNode {
             onPress: () => navigation.navigate(name, params),
           }));
           if (middle) items.splice(items.length / 2, 0, middle);
-          return <TabBar items={items} />;
+          return <TabBar items={items} vertical={isWide} />;
         }}
       >
         {children}

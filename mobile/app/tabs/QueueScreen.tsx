@@ -13,7 +13,7 @@ import { Screen, ScreenFrame } from "@/components/ui/Screen";
 import { StateMessage } from "@/components/ui/StateMessage";
 import { BULK, QUEUE } from "@/constants/wording/queue";
 import { useDepartment } from "@/hooks/use-department";
-import { TabBarCover, useIsWide } from "@/hooks/use-layout";
+import { useIsWide } from "@/hooks/use-layout";
 import { useQueue } from "@/hooks/use-queue";
 import { useSelection } from "@/hooks/use-selection";
 import { useShortcuts } from "@/hooks/use-shortcuts";
@@ -105,11 +105,7 @@ function Desk({ staff, params }: { staff: User; params: QueueParams }): ReactNod
         </View>
         {wide && (
           <View style={[styles.rest, styles.beside]}>
-            <TabBarCover value={0}>
-              {openCase ?? (
-                <StateMessage icon="inbox" title={QUEUE.nothingOpen} hint={QUEUE.keys} />
-              )}
-            </TabBarCover>
+            {openCase ?? <StateMessage icon="inbox" title={QUEUE.nothingOpen} hint={QUEUE.keys} />}
           </View>
         )}
       </View>

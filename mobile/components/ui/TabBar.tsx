@@ -6,7 +6,6 @@ import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SHADOW, tint } from "@/constants/theme";
 import { TABS } from "@/constants/wording/tabs";
-import { useIsWide } from "@/hooks/use-layout";
 import { themed, useScheme } from "@/hooks/use-theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -20,6 +19,7 @@ export interface TabItem extends Action {
 
 const HEIGHT = 62;
 const MARGIN = 8;
+const RAIL_TAB_WIDTH = 72;
 export const TAB_BAR_COVER = HEIGHT + MARGIN;
 
 function TabButton({ label, icon, selected, unread = 0, onPress }: TabItem): ReactNode {
@@ -57,35 +57,42 @@ function TabButton({ label, icon, selected, unread = 0, onPress }: TabItem): Rea
   );
 }
 
-export function TabBar({ items }: { items: TabItem[] }): ReactNode {
+/** A floating pill at the bottom, or a navigation rail beside the screen when `vertical`. */
+export function TabBar({ items, vertical }: { items: TabItem[]; vertical: boolean }): ReactNode {
   const styles = useStyles();
-  const share = 100 / items.length;
-  const position = items.findIndex(({ selected }) => selected);
+  const scheme = useScheme();
+  const insets = useSafeAreaInsets();
+  const selectedIndex = items.findIndex(({ selected }) => selected);
+  const tabSize = `${100 / items.length}%` as const;
+  const tabOffset = `${(100 * selectedIndex) / items.length}%` as const;
+  const highlightFrame = vertical
+    ? { left: 0, right: 0, top: tabOffset, height: tabSize }
+    : { top: 0, bottom: 0, left: tabOffset, width: tabSize };
+  const containerStyle = vertical
+    ? [styles.rail, { paddingTop: insets.top + MARGIN, paddingLeft: insets.left + MARGIN }]
+    : [styles.dock, { bottom: insets.bottom + MARGIN }];
+
   return (
-    <View
-      role="navigation"
-      style={[
-        styles.dock,
-        useIsWide() && styles.dockLeft,
-        { bottom: useSafeAreaInsets().bottom + MARGIN },
-      ]}
-    >
-      <View style={styles.pill}>
-        <BlurView tint={useScheme()} intensity={60} style={StyleSheet.absoluteFill} />
-        <View style={[StyleSheet.absoluteFill, styles.glass]} />
-        <View role="tablist" style={styles.tabs}>
+    <View role="navigation" style={containerStyle}>
+      <View
+        style={vertical ? { width: RAIL_TAB_WIDTH, height: HEIGHT * items.length } : styles.pill}
+      >
+        {!vertical && (
+          <>
+            <BlurView tint={scheme} intensity={60} style={StyleSheet.absoluteFill} />
+            <View style={[StyleSheet.absoluteFill, styles.glass]} />
+          </>
+        )}
+        <View role="tablist" style={[styles.tabs, { flexDirection: vertical ? "column" : "row" }]}>
           <Animated.View
             style={{
+              ...highlightFrame,
               position: "absolute",
-              top: 0,
-              bottom: 0,
-              width: `${share}%`,
-              left: `${share * position}%`,
-              transitionProperty: "left",
+              transitionProperty: ["left", "top"],
               transitionDuration: 180,
             }}
           >
-            <View style={styles.highlight} />
+            <View style={[styles.highlight, vertical && { borderRadius: RADIUS.card }]} />
           </Animated.View>
           {items.map((item) => (
             <TabButton key={item.label} {...item} />
@@ -104,8 +111,12 @@ const useStyles = themed((colors) => ({
     alignItems: "center",
     pointerEvents: "box-none",
   },
-  // Under the list of a wide screen, which leaves the open report its full height.
-  dockLeft: { alignItems: "flex-start", left: 20 },
+  rail: {
+    paddingRight: MARGIN,
+    borderRightWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
   pill: {
     width: "100%",
     maxWidth: 366,
@@ -118,7 +129,7 @@ const useStyles = themed((colors) => ({
     boxShadow: SHADOW.floating,
   },
   glass: { backgroundColor: tint(colors.surface, 0.86) },
-  tabs: { flex: 1, flexDirection: "row" },
+  tabs: { flex: 1 },
   highlight: { flex: 1, borderRadius: RADIUS.pill, backgroundColor: colors.brand },
   tab: {
     flex: 1,
