@@ -38,7 +38,7 @@ function PointsRow({
 }): ReactNode {
   return (
     <InfoRow icon={ICONS[reason]} title={SCORE.reasons[reason]} detail={detail}>
-      <Text variant="heading" color={points > 0 ? "resolved" : "danger"}>
+      <Text variant="strong" color={points > 0 ? "resolved" : "danger"}>
         {SCORE.signed(points)}
       </Text>
     </InfoRow>

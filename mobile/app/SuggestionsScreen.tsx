@@ -61,7 +61,14 @@ export function SuggestionsScreen(): ReactNode {
         renderItem={({ id, reportId, name, count, reasons, createdAt }) => (
           <Card role="group" aria-label={name}>
             <Column gap={0}>
-              <Text variant="heading">{name}</Text>
+              <Row spread>
+                <Text variant="heading">{name}</Text>
+                <Button
+                  look="plain"
+                  label={SUGGESTIONS.seeReport}
+                  onPress={() => go.navigate("ReportDetail", { id: reportId })}
+                />
+              </Row>
               <Text variant="small" color="muted">
                 {SUGGESTIONS.times(count, formatDay(createdAt))}
               </Text>
@@ -70,11 +77,6 @@ export function SuggestionsScreen(): ReactNode {
               <Note key={reason} text={reason} />
             ))}
             <Row wrap>
-              <Button
-                look="plain"
-                label={SUGGESTIONS.seeReport}
-                onPress={() => go.navigate("ReportDetail", { id: reportId })}
-              />
               <Button
                 grow
                 look="tinted"

@@ -1,4 +1,4 @@
-import type { User } from "@townmend/core";
+import { levelProgress, type User } from "@townmend/core";
 import type { ReactNode } from "react";
 import { useGo } from "@/app/navigation/routes";
 import { ScoreSummary } from "@/components/score/ScoreSummary";
@@ -11,15 +11,23 @@ import { HOME } from "@/constants/wording/home";
 import { SCORE } from "@/constants/wording/score";
 import { useStartReport } from "@/hooks/use-start-report";
 
+/** The accessible name contains the visible text in order, which voice control requires. */
+function formatScoreLabel(score: number): string {
+  const { level, pointsToNext } = levelProgress(score);
+  const visibleText = [
+    SCORE.level(level),
+    SCORE.points(score),
+    SCORE.toNextLevel(pointsToNext, level),
+  ];
+  return `${SCORE.title}: ${visibleText.join(", ")}`;
+}
+
 export function Hero({ user }: { user: User | undefined }): ReactNode {
   const go = useGo();
   return (
     <BrandCard>
       {user && (
-        <Touchable
-          label={HOME.openScore(SCORE.points(user.score), SCORE.level(user.level))}
-          onPress={() => go.navigate("Score")}
-        >
+        <Touchable label={formatScoreLabel(user.score)} onPress={() => go.navigate("Score")}>
           <Row>
             <ScoreSummary score={user.score} />
             <Icon name="chevron-right" color="onBrand" size={26} />

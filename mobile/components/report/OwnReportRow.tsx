@@ -29,7 +29,8 @@ function SentRow({ report }: { report: OwnReport }): ReactNode {
           icon: "chat-bubble",
           solid: true,
         },
-        unreadUpdates > 0 && { text: MY_REPORTS.updated, color: "ink", solid: true },
+        unreadUpdates > 0 &&
+          unreadMessages === 0 && { text: MY_REPORTS.updated, color: "ink", solid: true },
       ]}
       onPress={() => go.navigate("ReportDetail", { id })}
     />

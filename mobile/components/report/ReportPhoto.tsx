@@ -15,17 +15,27 @@ interface Props {
   source: ImageSource | undefined;
   category: string;
   status: TagProps;
+  /** Width divided by height. */
+  aspectRatio?: number;
 }
 
+/** A taller photo is letterboxed, so that the note and the map stay near the top. */
+const MIN_ASPECT_RATIO = 1.1;
+
 /** The photo at the top of a report, with its status on it. A tap enlarges it. */
-export function HeadPhoto({ source, category, status }: Props): ReactNode {
+export function HeadPhoto({ source, category, status, aspectRatio = 4 / 3 }: Props): ReactNode {
   const styles = useStyles();
   const [enlarged, setEnlarged] = useState(false);
   const alt = REPORT.photo(category);
   return (
     <View>
       <Touchable label={REPORT.enlarge} onPress={() => setEnlarged(true)}>
-        <Photo source={source} alt={alt} style={styles.photo} />
+        <Photo
+          source={source}
+          alt={alt}
+          contentFit="contain"
+          style={[styles.photo, { aspectRatio: Math.max(aspectRatio, MIN_ASPECT_RATIO) }]}
+        />
         <View style={[styles.plate, styles.lens]}>
           <Icon name="zoom-in" size={20} />
         </View>
@@ -44,12 +54,13 @@ export function ReportPhoto({ report }: { report: Report }): ReactNode {
       source={useServerPhoto(report, "full")}
       category={report.category.name}
       status={statusTag(report.status)}
+      aspectRatio={report.photoWidth / report.photoHeight}
     />
   );
 }
 
 const useStyles = themed((colors) => ({
-  photo: { aspectRatio: 3 / 2, borderRadius: RADIUS.card },
+  photo: { borderRadius: RADIUS.card },
   plate: { position: "absolute", borderRadius: RADIUS.card, backgroundColor: colors.surface },
   status: { top: 10, left: 10, maxWidth: "90%" },
   lens: { right: 10, bottom: 10, padding: 5 },

@@ -95,7 +95,7 @@ export function IconButton({
       style={[
         styles.round,
         { backgroundColor: fill },
-        raised && styles.raised,
+        raised && [styles.raised, { borderColor: colors.line }],
         disabled && styles.disabled,
       ]}
     >
@@ -117,6 +117,6 @@ const styles = StyleSheet.create({
   filled: { minHeight: SIZE.button, paddingHorizontal: 14, paddingVertical: 8 },
   grow: { flexGrow: 1 },
   round: { alignItems: "center", justifyContent: "center", borderRadius: RADIUS.pill },
-  raised: { boxShadow: SHADOW.floating },
+  raised: { borderWidth: 1, boxShadow: SHADOW.floating },
   disabled: { opacity: 0.45 },
 });

@@ -38,7 +38,7 @@ export function Chip({ label, onPress, selected, icon, dot, count }: Props): Rea
           <View style={[styles.dot, { backgroundColor: colors[selected ? content : dot] }]} />
         )}
         {icon && <Icon name={icon} color={content} size={17} />}
-        <Text variant="label" color={content} numberOfLines={1}>
+        <Text variant="label" color={content} numberOfLines={2}>
           {label}
         </Text>
         {number !== undefined && (
@@ -83,7 +83,7 @@ const useStyles = themed((colors) => ({
   pill: {
     minHeight: 36,
     paddingHorizontal: 12,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.sheet,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.surface,

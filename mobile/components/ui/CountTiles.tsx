@@ -27,10 +27,8 @@ export function CountTiles({ statuses, counts, onPress }: Props): ReactNode {
             onPress={() => onPress(status)}
             style={[
               styles.tile,
-              {
-                backgroundColor: tint(colors[status]),
-                minWidth: statuses.length % 2 ? "29%" : "45%",
-              },
+              statuses.length === 3 ? styles.threeColumns : styles.twoColumns,
+              { backgroundColor: tint(colors[status]) },
             ]}
           >
             <Text variant="title" color={status}>
@@ -55,4 +53,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     borderRadius: 14,
   },
+  twoColumns: { flexBasis: "45%" },
+  // A minimum rather than a basis, so that a tile wraps when enlarged text overflows a third.
+  threeColumns: { minWidth: "30%" },
 });

@@ -33,6 +33,8 @@ export function Field({ label, error, limit, ...input }: Props): ReactNode {
         aria-label={label}
         aria-invalid={error !== undefined}
         placeholderTextColor={useColors().muted}
+        // iOS scrolls a focused multiline input above the keyboard only if it does not scroll itself.
+        scrollEnabled={false}
         {...input}
         style={[
           styles.box,

@@ -22,9 +22,9 @@ export function InfoRow({
   children,
 }: Props & { children?: ReactNode }): ReactNode {
   return (
-    <Row gap={12} style={styles.row}>
+    <Row gap={0} style={styles.row}>
       <IconTile name={icon} color={color} size={38} />
-      <Column fill gap={0}>
+      <Column fill gap={0} style={styles.text}>
         <Text variant="strong" color={color}>
           {title}
         </Text>
@@ -79,6 +79,7 @@ export function SwitchRow({ value, onChange, ...row }: SwitchProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 14, paddingVertical: 11 },
+  text: { marginLeft: 12, marginRight: 6 },
   // The card around the row would cut off a focus ring drawn outside it.
   inset: { outlineOffset: -3 },
   switch: { height: 28 },

@@ -48,7 +48,7 @@ export function Pane({
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="small" color="muted" numberOfLines={1}>
+            <Text variant="small" color="muted" numberOfLines={2}>
               {subtitle}
             </Text>
           )}
@@ -117,7 +117,7 @@ const useStyles = themed((colors) => ({
   frame: { flex: 1, backgroundColor: colors.page },
   pane: { flex: 1 },
   column: { width: "100%", alignSelf: "center", paddingHorizontal: SIZE.pagePadding },
-  header: { minHeight: 64, paddingVertical: 8, paddingRight: 12 },
+  header: { minHeight: 68, paddingTop: 12, paddingBottom: 8, paddingRight: 12 },
   headerWithBack: { paddingLeft: 8 },
   content: { flexGrow: 1, gap: 18, paddingTop: 4 },
   footer: { paddingTop: 12, borderTopWidth: 1, borderColor: colors.line },

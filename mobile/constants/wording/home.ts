@@ -5,7 +5,6 @@ export const HOME = {
   greeting: (name = DEFAULT_DISPLAY_NAME): string =>
     name === DEFAULT_DISPLAY_NAME ? "Hello, neighbour" : `Hello, ${name}`,
   report: "Report a problem",
-  openScore: (points: string, level: string): string => `Score: ${points}, ${level}`,
   latest: "Latest reports",
   seeAll: "See all",
   unreadMessages: (count: number): string => counted(count, "unread message"),

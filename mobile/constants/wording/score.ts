@@ -14,13 +14,14 @@ export const SCORE = {
   points: (points: number): string => counted(points, "point"),
   level: (level: number): string => `Level ${level}`,
   levelWord: "Level",
-  toNextLevel: (points: number, level: number): string => `${points} more to level ${level + 1}`,
+  toNextLevel: (points: number, level: number): string =>
+    `${points} more to level\u00A0${level + 1}`,
   signed: (points: number): string =>
     points > 0 ? `+${points}` : String(points).replace("-", "−"),
   reasons: REASONS,
   rules: "How points work",
   reverses: "It also loses its earlier points",
-  rulesNote: `A level takes ${POINTS_PER_LEVEL} points. Your score never drops below 0.`,
+  rulesNote: `A level takes ${POINTS_PER_LEVEL} points. Your score never drops below zero.`,
   ledger: "Your points",
   emptyLedger: "No points yet",
   emptyLedgerHint: "Your first report earns the first ones.",
