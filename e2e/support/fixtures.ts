@@ -17,6 +17,12 @@ export const test = base.extend({
     { scope: "worker", timeout: 120_000 },
   ],
 
+  /** A new active municipality with one staff account, `town.staff`. */
+  town: async ({ product }, provide) => provide(await product.town()),
+
+  /** An API client signed in to a new citizen account. */
+  citizen: async ({ product }, provide) => provide(await product.citizen()),
+
   /**
    * Opens an app path in a browser of its own: `as` a person who signs in first, `at` a position,
    * with Playwright's other context options. The test fails if that browser asks any other host

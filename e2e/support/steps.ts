@@ -54,3 +54,13 @@ export async function confirmWithNote(page, action, note) {
   await field(dialog(page), "Note to the citizen").fill(note);
   await tap(dialog(page), action);
 }
+
+export function setDevicePosition(page, { lat, lng }, accuracyM) {
+  return page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy: accuracyM });
+}
+
+/** Taps Submit on the Review screen and waits for the created report's timeline. */
+export async function submitReport(page) {
+  await tap(page, "Submit");
+  await expect(entries(page, "Progress")).toHaveText([/^Submitted/]);
+}
