@@ -1,5 +1,6 @@
 import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { distanceM, type Category, type OwnReport, type Place } from "@townmend/core";
+import { useState } from "react";
 import { fetchPlace } from "@/services/places";
 import type { Draft } from "@/storage/draft";
 import { requiredContext } from "@/utils/required-context";
@@ -14,6 +15,8 @@ interface NewReport {
   id: string;
   /** Exists from the moment the photo is taken. */
   draft: Draft | undefined;
+  /** The report is queued or already on the server, so `id` must not be used for another photo. */
+  isSubmitted: boolean;
   change: (changes: Partial<Draft>) => void;
   locator: Locator;
   place: UseQueryResult<Place>;
@@ -33,6 +36,8 @@ export function useNewReportState(id: string): NewReport {
   const http = useHttp();
   const { drafts } = useOutbox();
   const draft = useUnsentReport(id);
+  const [wasDraftCreated, setWasDraftCreated] = useState(false);
+  if (draft && !wasDraftCreated) setWasDraftCreated(true);
   const pin = draft?.pin;
   const { reports } = useOwnReports();
 
@@ -49,6 +54,7 @@ export function useNewReportState(id: string): NewReport {
   return {
     id,
     draft,
+    isSubmitted: draft ? draft.delivery !== null : wasDraftCreated,
     change(changes) {
       // Once it is on its way, an edit would show here but never reach the server.
       if (!draft?.delivery) void drafts.change(id, changes);

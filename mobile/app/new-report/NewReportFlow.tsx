@@ -40,9 +40,19 @@ export function NewReportFlow({ route }: ScreenProps<"NewReport">): ReactNode {
     if (draftId !== id) go.setParams({ draftId: id });
   }, [draftId, id, go]);
 
+  const newReport = useNewReportState(id);
+
+  // The system's back button or gesture focuses an earlier step while the upload is running.
+  function exitIfSubmitted(): void {
+    if (newReport.isSubmitted) go.popTo("Tabs");
+  }
+
   return (
-    <NewReportContext value={useNewReportState(id)}>
-      <Steps.Navigator screenOptions={{ headerShown: false }}>
+    <NewReportContext value={newReport}>
+      <Steps.Navigator
+        screenOptions={{ headerShown: false }}
+        screenListeners={{ focus: exitIfSubmitted }}
+      >
         <Steps.Screen name="Capture" component={CaptureScreen} options={{ title: CAPTURE.title }} />
         <Steps.Screen name="Enhance" options={{ title: ENHANCE.title }}>
           {() => <DraftStep screen={EnhanceScreen} />}
