@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 import { refreshAfterAction } from "@/hooks/use-action";
 import { OutboxContext } from "@/hooks/use-outbox";
+import { prependOwnReport } from "@/hooks/use-own-reports";
 import { useHttp } from "@/hooks/use-parts";
 import { showReport } from "@/hooks/use-report";
 import { photoPart } from "@/services/photo-part";
@@ -39,6 +40,7 @@ export function OutboxScope({
       isOnline: () => onlineManager.isOnline(),
       onSent(report) {
         showReport(queries, report);
+        prependOwnReport(queries, report);
         refreshAfterAction(queries);
       },
     });

@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import {
   useInfiniteQuery,
   type InfiniteData,
+  type QueryClient,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
 import type { OwnReport, OwnReports, Status, StatusCounts } from "@townmend/core";
@@ -18,11 +19,29 @@ interface OwnList {
   counts: StatusCounts | undefined;
 }
 
+const getQueryKey = (status?: Status): unknown[] => ["reports", "mine", status];
+
+/** Adds a created report to the cached lists, which cannot refetch if the connection drops again. */
+export function prependOwnReport(queries: QueryClient, report: OwnReport): void {
+  for (const queryKey of [getQueryKey(), getQueryKey(report.status)]) {
+    const cached = queries.getQueryData<InfiniteData<OwnReports>>(queryKey);
+    const [firstPage, ...laterPages] = cached?.pages ?? [];
+    if (!firstPage || firstPage.items.some(({ id }) => id === report.id)) continue;
+
+    const items = [report, ...firstPage.items];
+    const counts = { ...firstPage.counts, [report.status]: firstPage.counts[report.status] + 1 };
+    queries.setQueryData(queryKey, {
+      ...cached,
+      pages: [{ ...firstPage, items, counts }, ...laterPages],
+    });
+  }
+}
+
 export function useOwnReports(status?: Status): OwnList {
   const http = useHttp();
   const { drafts } = useOutbox();
   const query = useInfiniteQuery({
-    queryKey: ["reports", "mine", status],
+    queryKey: getQueryKey(status),
     queryFn: ({ pageParam }) => fetchOwnReports(http, { status, cursor: pageParam }),
     subscribed: useIsFocused(),
     refetchInterval: REFRESH_MS.lists,
