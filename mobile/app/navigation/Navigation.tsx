@@ -4,7 +4,7 @@ import { Spinner } from "@/components/ui/Spinner";
 import { COMMON } from "@/constants/wording/common";
 import { useColors, useScheme } from "@/hooks/use-theme";
 import { useSession, type Identity } from "@/stores/session";
-import { linksFor, screensAt, WELCOME_PATH } from "./links";
+import { createLinkingOptions, getStateForPath, markLaunchUrlHandled, WELCOME_PATH } from "./links";
 import { VisitorScreens } from "./VisitorScreens";
 
 // A separate download in browsers, which a visitor to the portal never waits for.
@@ -17,8 +17,8 @@ export function Navigation({ identity }: { identity: Identity | undefined }): Re
     const { destination, ending } = useSession.getState();
     const start = identity ? destination : ending && WELCOME_PATH;
     return {
-      linking: linksFor(identity?.role),
-      initialState: start ? screensAt(start, identity?.role) : undefined,
+      linking: createLinkingOptions(identity?.role),
+      initialState: start ? getStateForPath(start, identity?.role) : undefined,
     };
   });
 
@@ -27,6 +27,7 @@ export function Navigation({ identity }: { identity: Identity | undefined }): Re
       <NavigationContainer
         linking={linking}
         initialState={initialState}
+        onReady={markLaunchUrlHandled}
         theme={{
           ...DefaultTheme,
           dark,

@@ -49,22 +49,30 @@ const ACCOUNT_PATHS: Record<Role, Paths> = {
 };
 
 /** The screens at an app path. A visitor who needs an account for it is asked to sign in first. */
-export function screensAt(path: string, role: Role | undefined): State {
+export function getStateForPath(path: string, role: Role | undefined): State {
   if (role) return getStateFromPath(path, ACCOUNT_PATHS[role]);
   const publicState = getStateFromPath(path, VISITOR_PATHS);
   if (publicState) return publicState;
 
   // After a sign-out, `path` is the previous account's URL and must not redirect the next one.
   const hasSignedOut = useSession.getState().ending === "signedOut";
-  const accountState = screensAt(path, "citizen") ?? screensAt(path, "staff");
+  const accountState = getStateForPath(path, "citizen") ?? getStateForPath(path, "staff");
   if (accountState && !hasSignedOut) setDestination(path);
   return getStateFromPath(WELCOME_PATH, VISITOR_PATHS);
 }
 
-export function linksFor(role: Role | undefined): LinkingOptions<StackRoutes> {
+let isLaunchUrlHandled = false;
+
+/** A phone returns its launch URL on every call, and each sign-in or sign-out remounts navigation. */
+export function markLaunchUrlHandled(): void {
+  isLaunchUrlHandled = true;
+}
+
+export function createLinkingOptions(role: Role | undefined): LinkingOptions<StackRoutes> {
   return {
+    ...(isLaunchUrlHandled && { getInitialURL: () => null }),
     prefixes: [createURL("/")],
     config: role ? ACCOUNT_PATHS[role] : VISITOR_PATHS,
-    getStateFromPath: (path) => screensAt(path, role),
+    getStateFromPath: (path) => getStateForPath(path, role),
   };
 }
