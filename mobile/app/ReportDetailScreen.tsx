@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { CitizenReport } from "@/components/report/CitizenReport";
+import { DuplicateWarning } from "@/components/report/DuplicateWarning";
 import { ReportLoader } from "@/components/report/ReportLoader";
 import { UnsentReport } from "@/components/report/UnsentReport";
 import { CasePane } from "@/components/staff/CasePane";
@@ -19,7 +20,18 @@ function Detail({ id }: { id: string }): ReactNode {
     return <CasePane id={id} onOpen={(next) => go.setParams({ id: next })} onClose={back} />;
   return (
     <ReportLoader id={id} onBack={back}>
-      {(report, notice) => <CitizenReport report={report} notice={notice} onBack={back} />}
+      {(report, notice) => (
+        <CitizenReport
+          report={report}
+          notice={
+            <>
+              {notice}
+              <DuplicateWarning report={report} />
+            </>
+          }
+          onBack={back}
+        />
+      )}
     </ReportLoader>
   );
 }

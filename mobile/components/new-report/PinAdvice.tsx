@@ -7,7 +7,7 @@ import type { Pin } from "@/storage/draft";
 import { isWorthOffering, pinAt } from "@/utils/fixes";
 import { formatDistance } from "@/utils/places";
 
-/** The one thing most worth saying about where the pin is. */
+/** Warns when `pin` is missing, inaccurate, outside coverage or near a boundary. */
 export function PinAdvice({ pin }: { pin: Pin | null }): ReactNode {
   const { locator, place } = useNewReport();
   const { municipality, neighbour } = place.data ?? {};
@@ -24,25 +24,24 @@ export function PinAdvice({ pin }: { pin: Pin | null }): ReactNode {
       />
     );
   }
-  if (pin.accuracyM > PLACE.poorAccuracyM) {
-    return (
-      <Banner
-        tone="warning"
-        title={PIN.roughTitle}
-        text={PIN.rough(formatDistance(pin.accuracyM))}
-      />
-    );
-  }
-  if (municipality === null) return <Banner tone="warning" text={PIN.notCoveredHint} />;
   return (
-    municipality &&
-    neighbour && (
-      <Banner
-        tone="warning"
-        title={PIN.borderTitle}
-        text={PIN.border(municipality.name, neighbour.name)}
-      />
-    )
+    <>
+      {pin.accuracyM > PLACE.poorAccuracyM && (
+        <Banner
+          tone="warning"
+          title={PIN.roughTitle}
+          text={PIN.rough(formatDistance(pin.accuracyM))}
+        />
+      )}
+      {municipality === null && <Banner tone="warning" text={PIN.notCoveredHint} />}
+      {municipality && neighbour && (
+        <Banner
+          tone="warning"
+          title={PIN.borderTitle}
+          text={PIN.border(municipality.name, neighbour.name)}
+        />
+      )}
+    </>
   );
 }
 

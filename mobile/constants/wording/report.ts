@@ -46,6 +46,8 @@ export const REPORT = {
   onPortal: "Show on the public portal",
   publicSees:
     "The public sees the photo, category, status, date and rough place. Never your name or note.",
+  duplicateHint: (reference: string): string =>
+    `You reported this category here shortly before, as ${reference}. If it is the same problem, you can delete this report.`,
   allowOnPortal: "Allow on the public portal",
   hiddenByStaff: "Not shown: the municipality took it off the portal.",
   hiddenByCitizen: "Not shown: the reporter keeps it private.",
