@@ -143,3 +143,47 @@ test("a message resent after a lost response is stored once", async ({ town, cit
   await expect(replyField).toHaveValue("");
   expect((await citizen.get(`/reports/${id}`)).messages).toHaveLength(1);
 });
+
+test("system back during an upload exits the report's steps", async ({ town, citizen, open }) => {
+  const page = await open("home", { as: citizen, at: town, serviceWorkers: "block" });
+  await draftReport(page);
+  const uploadRoute = new Promise((resolve) => page.route("**/media", resolve));
+  await tap(page, "Submit");
+  await uploadRoute;
+
+  await page.goBack();
+  await expect(button(page, "Report a problem")).toBeVisible();
+  await (await uploadRoute).continue();
+  await expectScore(page, 10);
+});
+
+test("a sent report is listed although the list cannot refetch", async ({
+  town,
+  citizen,
+  open,
+}) => {
+  const page = await open("home", { as: citizen, at: town, serviceWorkers: "block" });
+  await expect(text(page, "No reports yet")).toBeVisible();
+  await page.route("**/reports/mine*", (route) => route.abort());
+  await draftReport(page);
+  await submitReport(page);
+  await tap(page, "Back");
+  await expect(button(page, /^Pothole.*Submitted$/)).toBeVisible();
+});
+
+test("a typed message survives a 401 and a new sign-in", async ({
+  product,
+  town,
+  citizen,
+  open,
+}) => {
+  const { id } = await citizen.report(town);
+  const page = await open(`reports/${id}`, { as: citizen });
+  const replyField = field(page, `Write to ${town.name}`);
+  await replyField.fill("It is getting worse");
+  await product.query`DELETE FROM sessions WHERE user_id = ${citizen.id}`;
+  await expect(text(page, /Your session has ended/)).toBeVisible();
+
+  await signIn(page, citizen.email, product);
+  await expect(replyField).toHaveValue("It is getting worse");
+});

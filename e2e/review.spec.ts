@@ -43,11 +43,16 @@ test("a pin outside coverage can be moved to a municipality found by name", asyn
   await expect(text(page, `Goes to ${town.name}`)).toBeVisible();
 });
 
-test("Review names both municipalities near a boundary", async ({ citizen, open }) => {
-  const page = await open("home", { as: citizen, at: NEAR_BOUNDARY });
-  await draftReport(page);
-  await expect(text(page, /in Alderwick, right beside Brackenford/)).toBeVisible();
-});
+for (const accuracyM of [8, 150]) {
+  test(`Review names both municipalities near a boundary, with accuracyM ${accuracyM}`, async ({
+    citizen,
+    open,
+  }) => {
+    const page = await open("home", { as: citizen, at: { ...NEAR_BOUNDARY, accuracyM } });
+    await draftReport(page);
+    await expect(text(page, /in Alderwick, right beside Brackenford/)).toBeVisible();
+  });
+}
 
 test("moving the pin across a boundary invalidates a local category", async ({
   product,
@@ -133,4 +138,11 @@ test("Review lists other citizens' open reports nearby", async ({
   const page = await open("home", { as: citizen, at: town });
   await draftReport(page);
   await expect(button(page, /^Pothole.*Submitted$/)).toHaveCount(1);
+});
+
+test("Report Detail warns of a possible duplicate", async ({ town, citizen, open }) => {
+  await citizen.report(offsetPoint(town, 20, 0));
+  const { id } = await citizen.report(town);
+  const page = await open(`reports/${id}`, { as: citizen });
+  await expect(text(page, "Possible duplicate")).toBeVisible();
 });

@@ -125,3 +125,17 @@ test("the list of nearby open reports expands", async ({ town, citizen, open }) 
   await tap(page, "Show all 3");
   await expect(button(page, /0 m away/)).toHaveCount(3);
 });
+
+test("a note typed for Mark false does not carry over to Resolve", async ({
+  town,
+  citizen,
+  open,
+}) => {
+  const { id } = await town.staff.move(await citizen.report(town), "acknowledged");
+  const page = await open(`reports/${id}`, { as: town.staff });
+  await tap(page, "Mark false");
+  await tap(page, "This is not a serious report.");
+  await tap(page, "Close");
+  await tap(page, "Resolve");
+  await expect(field(page, "Note to the citizen")).toHaveValue("");
+});

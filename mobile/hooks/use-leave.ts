@@ -7,23 +7,27 @@ import { endSession, useSession } from "@/stores/session";
 import { useOutbox } from "./use-outbox";
 import { useHttp } from "./use-parts";
 
-/** Ends the session on this device, and erases what is stored under keys that hold `keyPart`. */
-async function leave(keyPart: (userId: string) => string): Promise<void> {
+/** Runs `sendRequest`, ends the local session, and removes storage keys that contain `getKeyPart(userId)`. */
+async function closeSession(
+  sendRequest: () => Promise<unknown>,
+  getKeyPart: (userId: string) => string,
+): Promise<void> {
+  // Read before the request: a concurrent poll's 401 can clear it before the response arrives.
   const { identity } = useSession.getState();
   if (!identity) return;
+  await sendRequest();
   await endSession(identity.token, "signedOut");
   const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.includes(keyPart(identity.userId))));
+  await AsyncStorage.multiRemove(keys.filter((key) => key.includes(getKeyPart(identity.userId))));
 }
 
 /** Unsent reports stay on the device, for when this account signs in again. */
 export function useSignOut(): UseMutationResult<void, Error, void> {
   const http = useHttp();
   return useMutation({
-    async mutationFn() {
-      await deleteSession(http).catch(() => "offline, forgetting the token is all we can do");
-      await leave(offlineCopyKey);
-    },
+    // If the request fails, as it does offline, the token is still removed from the device.
+    mutationFn: () =>
+      closeSession(() => deleteSession(http).catch(() => undefined), offlineCopyKey),
   });
 }
 
@@ -32,8 +36,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const { drafts } = useOutbox();
   return useMutation({
     async mutationFn() {
-      await deleteUser(http);
-      await leave(accountKey);
+      await closeSession(() => deleteUser(http), accountKey);
       for (const { id } of drafts.store.getState().all) await drafts.discard(id);
     },
   });

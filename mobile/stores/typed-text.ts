@@ -11,16 +11,18 @@ interface Typed {
 const NOTHING: Typed = { text: "", id: "" };
 const useTexts = create<Record<string, Typed>>(() => ({}));
 
-useSession.subscribe(({ identity }, before) => {
-  if (identity !== before.identity) useTexts.setState({}, true);
+// Text outlives a 401, so that the same account finds it after signing in again.
+useSession.subscribe(({ ending }) => {
+  if (ending === "signedOut") useTexts.setState({}, true);
 });
 
 /** Like useState, but what was typed is still there after a sheet closes or another report opens. */
 export function useTypedText(
-  kind: "reply" | "note" | "handover",
+  kind: "reply" | "resolved" | "false" | "handover",
   reportId: string,
 ): [text: string, setText: (text: string) => void, id: string] {
-  const key = `${kind} ${reportId}`;
+  const userId = useSession(({ identity }) => identity?.userId);
+  const key = `${userId} ${kind} ${reportId}`;
   const { text, id } = useTexts((texts) => texts[key] ?? NOTHING);
   return [text, (next) => useTexts.setState({ [key]: { text: next, id: newId() } }), id];
 }

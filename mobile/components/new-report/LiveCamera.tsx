@@ -11,6 +11,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { RADIUS, SIZE, tint } from "@/constants/theme";
 import { COMMON } from "@/constants/wording/common";
 import { CAPTURE } from "@/constants/wording/new-report";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useNewReport } from "@/hooks/use-new-report";
 import { useParts } from "@/hooks/use-parts";
 import { useTakePhoto } from "@/hooks/use-take-photo";
@@ -23,6 +24,7 @@ export function LiveCamera({ onBroken }: { onBroken: () => void }): ReactNode {
   const { Viewfinder } = useParts().camera;
   const { search } = useNewReport().locator;
   const taking = useTakePhoto();
+  useAnnouncement(taking.isError ? CAPTURE.shutterFailed : undefined);
   const [shutter, setShutter] = useState<Shutter>();
   const onReady = useCallback((ready: Shutter) => setShutter(() => ready), []);
   const canShoot = shutter !== undefined && !taking.isPending;

@@ -1,13 +1,13 @@
 import type { BulkChange, BulkResult, QueueRow } from "@townmend/core";
 import { useState, type ReactNode } from "react";
-import { NoteSheet } from "@/components/staff/NoteSheet";
+import { NoteForm } from "@/components/staff/NoteForm";
 import { FailureBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { RowGroup } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Layout";
 import { InfoRow } from "@/components/ui/MenuRow";
 import { Section } from "@/components/ui/Section";
-import { Sheet } from "@/components/ui/Sheet";
+import { SheetContent, SheetModal } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { SIZE } from "@/constants/theme";
 import { COMMON } from "@/constants/wording/common";
@@ -24,7 +24,7 @@ interface Outcome extends BulkResult {
   rows: QueueRow[];
 }
 
-function OutcomeSheet({
+function OutcomeSummary({
   outcome: { status, rows, changed, refused },
   onClose,
 }: {
@@ -34,7 +34,7 @@ function OutcomeSheet({
   const referenceOf = (id: string): string =>
     REPORT.reference(rows.find((row) => row.id === id)?.reference ?? "");
   return (
-    <Sheet
+    <SheetContent
       title={BULK.done(changed.length, status)}
       onClose={onClose}
       footer={<Button label={COMMON.done} onPress={onClose} />}
@@ -59,7 +59,7 @@ function OutcomeSheet({
           <Text color="muted">{changed.map(referenceOf).join(", ")}</Text>
         </Section>
       )}
-    </Sheet>
+    </SheetContent>
   );
 }
 
@@ -84,7 +84,8 @@ export function BulkActions({
     borderColor: useColors().line,
   };
 
-  if (changing.data) return <OutcomeSheet outcome={changing.data} onClose={onDone} />;
+  const closeSheet = changing.data ? onDone : () => setResolving(false);
+
   return (
     <Column role="toolbar" aria-label={BULK.select} gap={0} style={frame}>
       <Row spread>
@@ -110,15 +111,21 @@ export function BulkActions({
           onPress={() => setResolving(true)}
         />
       </Row>
-      {resolving && (
-        <NoteSheet
-          words={{ ...STAFF.closing.resolved, title: BULK.resolveTitle(rows.length) }}
-          color="resolved"
-          text={text}
-          progress={changing}
-          onConfirm={(note) => changing.mutate({ status: "resolved", note })}
-          onClose={() => setResolving(false)}
-        />
+      {(resolving || changing.data) && (
+        <SheetModal title={BULK.selected(rows.length)} onClose={closeSheet}>
+          {changing.data ? (
+            <OutcomeSummary outcome={changing.data} onClose={closeSheet} />
+          ) : (
+            <NoteForm
+              words={{ ...STAFF.closing.resolved, title: BULK.resolveTitle(rows.length) }}
+              color="resolved"
+              text={text}
+              progress={changing}
+              onConfirm={(note) => changing.mutate({ status: "resolved", note })}
+              onClose={closeSheet}
+            />
+          )}
+        </SheetModal>
       )}
     </Column>
   );

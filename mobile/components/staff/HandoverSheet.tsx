@@ -5,7 +5,7 @@ import { RowGroup } from "@/components/ui/Card";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { Pending } from "@/components/ui/Pending";
 import { SearchField } from "@/components/ui/SearchField";
-import { Sheet } from "@/components/ui/Sheet";
+import { SheetContent, SheetModal } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { STAFF } from "@/constants/wording/queue";
 import { useAction } from "@/hooks/use-action";
@@ -14,7 +14,7 @@ import { useSettled } from "@/hooks/use-settled";
 import { fetchHandoverTargets, handOver } from "@/services/staff";
 import { useTypedText } from "@/stores/typed-text";
 import { formatDistance } from "@/utils/places";
-import { NoteSheet } from "./NoteSheet";
+import { NoteForm } from "./NoteForm";
 
 interface Props {
   reportId: string;
@@ -38,35 +38,36 @@ export function HandoverSheet({ reportId, onHandedOver, onClose }: Props): React
     () => target && onHandedOver(target.name),
   );
 
-  if (target) {
-    return (
-      <NoteSheet
-        words={STAFF.handOverTo(target.name)}
-        text={[typed, setTyped]}
-        progress={handing}
-        onConfirm={(note) => handing.mutate({ municipalityId: target.id, note })}
-        onClose={onClose}
-      >
-        <Text color="muted">{STAFF.handOverEffect}</Text>
-      </NoteSheet>
-    );
-  }
   return (
-    <Sheet title={STAFF.handOver} onClose={onClose}>
-      <SearchField label={STAFF.findTarget} value={search} onChange={setSearch} />
-      {!targets.data && <Pending query={targets} />}
-      {targets.data?.items.length === 0 && <Text color="muted">{STAFF.noTarget}</Text>}
-      <RowGroup>
-        {targets.data?.items.map((candidate) => (
-          <MenuRow
-            key={candidate.id}
-            icon="account-balance"
-            title={candidate.name}
-            detail={STAFF.away(formatDistance(candidate.distanceM))}
-            onPress={() => setTarget(candidate)}
-          />
-        ))}
-      </RowGroup>
-    </Sheet>
+    <SheetModal title={STAFF.handOver} onClose={onClose}>
+      {target ? (
+        <NoteForm
+          words={STAFF.handOverTo(target.name)}
+          text={[typed, setTyped]}
+          progress={handing}
+          onConfirm={(note) => handing.mutate({ municipalityId: target.id, note })}
+          onClose={onClose}
+        >
+          <Text color="muted">{STAFF.handOverEffect}</Text>
+        </NoteForm>
+      ) : (
+        <SheetContent title={STAFF.handOver} onClose={onClose}>
+          <SearchField label={STAFF.findTarget} value={search} onChange={setSearch} />
+          {!targets.data && <Pending query={targets} />}
+          {targets.data?.items.length === 0 && <Text color="muted">{STAFF.noTarget}</Text>}
+          <RowGroup>
+            {targets.data?.items.map((candidate) => (
+              <MenuRow
+                key={candidate.id}
+                icon="account-balance"
+                title={candidate.name}
+                detail={STAFF.away(formatDistance(candidate.distanceM))}
+                onPress={() => setTarget(candidate)}
+              />
+            ))}
+          </RowGroup>
+        </SheetContent>
+      )}
+    </SheetModal>
   );
 }

@@ -48,13 +48,16 @@ export function ManageReport({ report, onHandedOver }: Props): ReactNode {
         <HandoverSheet reportId={report.id} onHandedOver={onHandedOver} onClose={close} />
       )}
       {sheet === "category" && (
-        <Sheet title={STAFF.correctCategory} onClose={close}>
+        <Sheet
+          title={STAFF.correctCategory}
+          onClose={close}
+          footer={correcting.error && <FailureBanner error={correcting.error} />}
+        >
           <CategoryChips
             onlyActive
             selected={[report.categoryId]}
             onPress={(categoryId) => correcting.mutate({ categoryId }, { onSuccess: close })}
           />
-          <FailureBanner error={correcting.error} />
         </Sheet>
       )}
     </Section>

@@ -4,7 +4,7 @@ import { Note } from "@/components/report/Note";
 import { Banner, FailureBanner } from "@/components/ui/Banner";
 import { Button, IconButton } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Layout";
-import { Sheet } from "@/components/ui/Sheet";
+import { SheetContent, SheetModal } from "@/components/ui/Sheet";
 import type { Action } from "@/components/ui/Touchable";
 import { STAFF } from "@/constants/wording/queue";
 import { REPORT } from "@/constants/wording/report";
@@ -12,7 +12,7 @@ import { useReportAction } from "@/hooks/use-report";
 import { useShortcuts } from "@/hooks/use-shortcuts";
 import { changeStatus } from "@/services/staff";
 import { useTypedText } from "@/stores/typed-text";
-import { NoteSheet } from "./NoteSheet";
+import { NoteForm } from "./NoteForm";
 
 type Closing = keyof typeof STAFF.closing;
 
@@ -26,7 +26,7 @@ function ClosingSheet({
   onClose: () => void;
 }): ReactNode {
   const moving = useReportAction(report.id, changeStatus);
-  const [typed, setTyped] = useTypedText("note", report.id);
+  const [typed, setTyped] = useTypedText(status, report.id);
   const [reply, setReply] = useTypedText("reply", report.id);
   const earned = report.statusEvents.reduce((sum, { to }) => sum + SCORE_RULES[to].points, 0);
 
@@ -35,31 +35,33 @@ function ClosingSheet({
     onClose();
   }
 
-  if (!isOpen(report.status) && (moving.isIdle || moving.isError)) {
-    return (
-      <Sheet
-        title={REPORT.events[report.status]}
-        onClose={onClose}
-        footer={typed !== "" && <Button label={STAFF.asMessage} onPress={keepAsMessage} />}
-      >
-        <Banner tone="warning" text={STAFF.overtaken} />
-        <Note text={typed} />
-      </Sheet>
-    );
-  }
+  const hasConflict = !isOpen(report.status) && (moving.isIdle || moving.isError);
   return (
-    <NoteSheet
-      words={STAFF.closing[status]}
-      color={status}
-      text={[typed, setTyped]}
-      progress={moving}
-      onConfirm={(note) => moving.mutate({ status, note }, { onSuccess: onClose })}
-      onClose={onClose}
-    >
-      {status === "false" && (
-        <Banner tone="warning" text={STAFF.falseCost(-pointsDue("false", earned))} />
+    <SheetModal title={STAFF.closing[status].title} onClose={onClose}>
+      {hasConflict ? (
+        <SheetContent
+          title={REPORT.events[report.status]}
+          onClose={onClose}
+          footer={typed !== "" && <Button label={STAFF.asMessage} onPress={keepAsMessage} />}
+        >
+          <Banner tone="warning" text={STAFF.overtaken} />
+          <Note text={typed} />
+        </SheetContent>
+      ) : (
+        <NoteForm
+          words={STAFF.closing[status]}
+          color={status}
+          text={[typed, setTyped]}
+          progress={moving}
+          onConfirm={(note) => moving.mutate({ status, note }, { onSuccess: onClose })}
+          onClose={onClose}
+        >
+          {status === "false" && (
+            <Banner tone="warning" text={STAFF.falseCost(-pointsDue("false", earned))} />
+          )}
+        </NoteForm>
       )}
-    </NoteSheet>
+    </SheetModal>
   );
 }
 

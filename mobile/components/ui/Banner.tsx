@@ -1,6 +1,7 @@
-import { useEffect, type ReactNode } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { RADIUS, tint, type ColorName } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useColors } from "@/hooks/use-theme";
 import { explain } from "@/services/http";
 import { Button } from "./Button";
@@ -28,9 +29,7 @@ interface Props {
 export function Banner({ tone, title, text, actions, children }: Props): ReactNode {
   const { color, icon } = TONES[tone];
   const backgroundColor = tint(useColors()[color]);
-
-  // Browsers speak it because of its role. Phones have to be told.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title ?? text), [title, text]);
+  useAnnouncement(title ?? text);
 
   return (
     <Row

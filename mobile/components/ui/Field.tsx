@@ -3,6 +3,7 @@ import type { ReactNode, Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 import { RADIUS, SIZE, TYPE } from "@/constants/theme";
 import { COMMON } from "@/constants/wording/common";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { themed, useColors } from "@/hooks/use-theme";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
@@ -18,6 +19,7 @@ interface Props extends TextInputProps {
 
 export function Field({ label, error, limit, ...input }: Props): ReactNode {
   const styles = useFieldStyles();
+  useAnnouncement(error);
   const left = limit && limit.max - textLength(input.value);
   return (
     <Column gap={6}>

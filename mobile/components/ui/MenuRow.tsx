@@ -65,7 +65,8 @@ export function SwitchRow({ value, onChange, ...row }: SwitchProps): ReactNode {
   return (
     <InfoRow {...row}>
       <Switch
-        aria-label={row.title}
+        // The native Switch ignores aria-label.
+        accessibilityLabel={row.title}
         value={value}
         onValueChange={onChange}
         trackColor={{ true: colors.brand, false: colors.outline }}

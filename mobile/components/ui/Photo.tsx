@@ -1,7 +1,8 @@
 import type { PhotoSize } from "@townmend/core";
 import { Image, type ImageProps, type ImageSource } from "expo-image";
-import { useMemo, useState, type ReactNode } from "react";
+import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { REFRESH_MS } from "@/constants/config";
 import { useOnline } from "@/hooks/use-online";
 import { useParts } from "@/hooks/use-parts";
 import { themed } from "@/hooks/use-theme";
@@ -33,6 +34,14 @@ export function Photo({ source, alt, contentFit, style }: Props): ReactNode {
   // A change of photo or of connection is worth another try.
   const attempt = `${source?.uri} ${Boolean(source?.headers)} ${useOnline()}`;
   const [failedAttempt, setFailedAttempt] = useState<string>();
+
+  // A download can fail on a weak signal without a connectivity change, so it is also retried on a timer.
+  useEffect(() => {
+    if (failedAttempt === undefined) return;
+    const retryTimer = setTimeout(() => setFailedAttempt(undefined), REFRESH_MS.lists);
+    return () => clearTimeout(retryTimer);
+  }, [failedAttempt]);
+
   return (
     <View style={[styles.frame, style]}>
       {failedAttempt === attempt ? (

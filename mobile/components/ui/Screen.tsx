@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZE, tint } from "@/constants/theme";
 import { COMMON } from "@/constants/wording/common";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useBottomClearance } from "@/hooks/use-layout";
 import { useOnline } from "@/hooks/use-online";
 import { themed } from "@/hooks/use-theme";
@@ -86,6 +87,7 @@ export function ScreenFrame({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const online = useOnline();
+  useAnnouncement(online ? undefined : COMMON.offlineStrip);
   return (
     <KeyboardAvoidingView
       role="main"

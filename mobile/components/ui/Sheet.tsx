@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { useEffect, type ReactNode } from "react";
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SHADOW, SIZE } from "@/constants/theme";
 import { COMMON } from "@/constants/wording/common";
@@ -9,18 +9,35 @@ import { IconButton } from "./Button";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
 
-interface Props {
+interface ModalProps {
   title: string;
   onClose: () => void;
-  footer?: ReactNode;
   children: ReactNode;
 }
 
-/** A bottom sheet on a phone and a dialog on a wide screen. It is open while it is rendered. */
-export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
+interface SheetProps extends ModalProps {
+  footer?: ReactNode;
+}
+
+/**
+ * The native modal and backdrop. A sheet with several steps swaps its `SheetContent` inside one of
+ * these, because iOS may refuse to present a modal while another is being dismissed.
+ */
+export function SheetModal({ title, onClose, children }: ModalProps): ReactNode {
   const styles = useStyles();
-  const wide = useIsWide();
-  const { top, bottom } = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const { top } = useSafeAreaInsets();
+
+  // KeyboardAvoidingView ignores a keyboard that was visible before it mounted.
+  useEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
+  function handleBackdropPress(): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
+
   return (
     <Modal
       transparent
@@ -31,31 +48,49 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.backdrop, wide && styles.centred, { paddingTop: top + 24 }]}
+        style={[styles.backdrop, isWide && styles.centred, { paddingTop: top + 24 }]}
       >
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={handleBackdropPress}
         />
-        <View style={[styles.sheet, wide ? styles.dialog : { paddingBottom: bottom }]}>
-          <Row spread style={styles.header}>
-            <Text variant="title" role="heading" aria-level={2} numberOfLines={3}>
-              {title}
-            </Text>
-            <IconButton icon="close" label={COMMON.close} onPress={onClose} />
-          </Row>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-          {footer && <Column style={styles.content}>{footer}</Column>}
-        </View>
+        {children}
       </KeyboardAvoidingView>
     </Modal>
+  );
+}
+
+export function SheetContent({ title, onClose, footer, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.sheet, isWide ? styles.dialog : { paddingBottom: bottom }]}>
+      <Row spread style={styles.header}>
+        <Text variant="title" role="heading" aria-level={2} numberOfLines={3}>
+          {title}
+        </Text>
+        <IconButton icon="close" label={COMMON.close} onPress={onClose} />
+      </Row>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {footer && <Column style={styles.content}>{footer}</Column>}
+    </View>
+  );
+}
+
+/** A bottom sheet on a phone and a dialog on a wide screen. It is open while it is rendered. */
+export function Sheet(props: SheetProps): ReactNode {
+  return (
+    <SheetModal title={props.title} onClose={props.onClose}>
+      <SheetContent {...props} />
+    </SheetModal>
   );
 }
 

@@ -6,7 +6,8 @@ import { useColors } from "@/hooks/use-theme";
 export function Spinner(): ReactNode {
   return (
     <ActivityIndicator
-      aria-label={COMMON.loading}
+      // The native ActivityIndicator ignores aria-label.
+      accessibilityLabel={COMMON.loading}
       size="large"
       color={useColors().brand}
       style={{ flexGrow: 1, padding: 24 }}

@@ -5,7 +5,7 @@ import { FailureBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Chip, ChipGroup } from "@/components/ui/Chip";
 import { Field } from "@/components/ui/Field";
-import { Sheet } from "@/components/ui/Sheet";
+import { SheetContent } from "@/components/ui/Sheet";
 import type { ColorName } from "@/constants/theme";
 import { STAFF } from "@/constants/wording/queue";
 import { useCheckedText } from "@/hooks/use-checked-text";
@@ -22,8 +22,8 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Asks for the note that goes with closing a report or handing it over. */
-export function NoteSheet({
+/** The note form for closing or handing over a report. Render it inside a `SheetModal`. */
+export function NoteForm({
   words,
   color,
   text,
@@ -47,11 +47,14 @@ export function NoteSheet({
   }
 
   return (
-    <Sheet
+    <SheetContent
       title={words.title}
       onClose={onClose}
       footer={
-        <Button color={color} label={words.confirm} busy={progress.isPending} onPress={confirm} />
+        <>
+          <FailureBanner error={progress.error} />
+          <Button color={color} label={words.confirm} busy={progress.isPending} onPress={confirm} />
+        </>
       }
     >
       {children}
@@ -68,7 +71,6 @@ export function NoteSheet({
         limit={TEXT_LIMITS.staffNote}
         {...note.field}
       />
-      <FailureBanner error={progress.error} />
-    </Sheet>
+    </SheetContent>
   );
 }
