@@ -17,7 +17,12 @@ module.exports = {
     transform: {
       "\\.[jt]sx?$": [
         "babel-jest",
-        { presets: ["babel-preset-expo"], caller: { name: "metro", bundler: "jest", platform } },
+        {
+          presets: ["babel-preset-expo"],
+          // Compiles import(), which Jest's CommonJS runtime cannot execute.
+          plugins: ["@babel/plugin-transform-dynamic-import"],
+          caller: { name: "metro", bundler: "jest", platform },
+        },
       ],
     },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
