@@ -1,7 +1,13 @@
+import type { Point } from "@townmend/core";
 import { useEffect, useEffectEvent, useRef } from "react";
 import type { MapCamera, MapViewport, TownMapProps } from "@/components/map/types";
 import { PIN_PX } from "@/constants/map";
 import { cameraFor, isSameCamera, pixelIn } from "@/utils/map-view";
+
+function isPinVisible(pin: Point, view: MapViewport): boolean {
+  const { x, y } = pixelIn(view, pin);
+  return Math.min(x, view.width - x) >= PIN_PX / 2 && y >= PIN_PX && y <= view.height;
+}
 
 /** What both platforms' maps do with their props: tell of the view, follow the focus and the pin. */
 export function useMapSteering(
@@ -18,14 +24,12 @@ export function useMapSteering(
   const followedKey = useRef<string>(undefined);
   const follow = useEffectEvent(() => {
     if (!view) return;
-    let { centre, zoom } = followedKey.current === focusKey ? view : cameraFor(focus, view, inset);
+    const { centre, zoom } =
+      followedKey.current === focusKey ? view : cameraFor(focus, view, inset);
     followedKey.current = focusKey;
-    if (pin) {
-      const { x, y } = pixelIn({ ...view, centre, zoom }, pin);
-      const shows = Math.min(x, view.width - x) >= PIN_PX / 2 && y >= PIN_PX && y <= view.height;
-      if (!shows) centre = pin;
-    }
-    if (!isSameCamera({ centre, zoom }, view)) moveTo({ centre, zoom });
+    const isPinHidden = pin && !isPinVisible(pin, { ...view, centre, zoom });
+    const camera = { centre: isPinHidden ? pin : centre, zoom };
+    if (!isSameCamera(camera, view)) moveTo(camera);
   });
   const hasView = view !== undefined;
   useEffect(() => follow(), [hasView, focusKey, pin?.lat, pin?.lng]);

@@ -40,7 +40,7 @@ export interface TownMapProps {
   onMovePin?: (point: Point) => void;
   /** Called once the map has its size, and after every move. */
   onViewChange?: (view: MapViewport) => void;
-  /** A card in a scrolling page: the mouse wheel scrolls the page and does not zoom. */
+  /** In a scrolling page, which gets the mouse wheel and, on phones without `onMovePin`, drags. */
   inPage?: boolean;
   /** How much of the top and of the bottom floating controls cover. The map's own stay clear. */
   inset?: number;
