@@ -1,6 +1,7 @@
 import { PHOTO } from "@townmend/core";
 import { GLView } from "expo-gl";
 import { ImageManipulator } from "expo-image-manipulator";
+import { PixelRatio, Platform } from "react-native";
 import type { Size } from "./size";
 import type { Surface } from "./types";
 
@@ -23,6 +24,15 @@ function bindFramebuffer(gl: WebGLRenderingContext, { width, height }: Size): We
   return framebuffer;
 }
 
+/**
+ * iOS rounds a snapshot down to whole points and resamples it to fit, which blurs it: 1600 px
+ * become 1599 at a pixel ratio of 3. Cropping those one or two pixels avoids the resampling.
+ */
+function getSnapshotSize({ width, height }: Size): Size {
+  const stepPx = Platform.OS === "ios" ? PixelRatio.get() : 1;
+  return { width: width - (width % stepPx), height: height - (height % stepPx) };
+}
+
 export async function openSurface(uri: string): Promise<Surface> {
   const size = await measure(uri);
   const gl = await GLView.createContextAsync();
@@ -36,7 +46,7 @@ export async function openSurface(uri: string): Promise<Surface> {
       gl.flushEXP();
       const { localUri } = await GLView.takeSnapshotAsync(gl, {
         framebuffer,
-        rect: { x: 0, y: 0, ...size },
+        rect: { x: 0, y: 0, ...getSnapshotSize(size) },
         format: "jpeg",
         compress: PHOTO.jpegQuality,
       });

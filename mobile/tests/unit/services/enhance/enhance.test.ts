@@ -1,3 +1,4 @@
+import { PixelRatio, Platform } from "react-native";
 import { enhancePhoto } from "@/services/enhance/enhance";
 import { createContext, GLView } from "@/tests/support/gl";
 import { held } from "@/tests/support/image-manipulator";
@@ -22,6 +23,12 @@ it("draws the file into a framebuffer of its size and saves that", async () => {
   expect(gl.bindFramebuffer).toHaveBeenLastCalledWith("FRAMEBUFFER", framebuffer);
   expect(GLView.destroyContextAsync).toHaveBeenCalledWith(gl);
   expect(held.size).toBe(0);
+});
+
+it("crops the snapshot to whole points on iOS only, where it would be resampled", async () => {
+  jest.spyOn(PixelRatio, "get").mockReturnValueOnce(3);
+  const { width, height } = readPicture(await enhanceIn(createContext()));
+  expect([width, height]).toEqual(Platform.select({ ios: [1200, 1599], android: [1200, 1600] }));
 });
 
 it("uses no constant that expo-gl lacks, and reads back under 1% of the pixels", async () => {
