@@ -14,7 +14,8 @@ const folder = (): Directory => new Directory(Paths.document, "unsent-photos");
 export const photoFiles: PhotoFiles = {
   async keep(name, uri) {
     folder().create({ idempotent: true });
-    await new File(uri).copy(new File(folder(), name));
+    // Unlike a copy, a move needs no free space and cannot leave a partial file.
+    await new File(uri).move(new File(folder(), name));
   },
 
   async locate(name) {
