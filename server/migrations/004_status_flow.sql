@@ -131,13 +131,25 @@ BEGIN
   RETURN NEW;
 END $$;
 
+-- The report may be deleted between require_visible_report and this lock.
+CREATE FUNCTION lock_report(report_id uuid) RETURNS reports LANGUAGE plpgsql AS $$
+DECLARE
+  report reports;
+BEGIN
+  SELECT * INTO report FROM reports WHERE id = report_id FOR NO KEY UPDATE;
+  IF NOT FOUND THEN
+    RAISE foreign_key_violation USING MESSAGE = 'There is no such report.';
+  END IF;
+  RETURN report;
+END $$;
+
 CREATE FUNCTION apply_status_event() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
   report reports;
   move status_moves;
 BEGIN
-  SELECT * INTO STRICT report FROM reports WHERE id = NEW.report_id FOR NO KEY UPDATE;
+  report := lock_report(NEW.report_id);
   NEW.seq := nextval('event_order');
   NEW.at := coalesce(NEW.at, clock_timestamp());
   NEW.municipality_id := report.municipality_id;
@@ -197,7 +209,7 @@ LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
   report reports;
 BEGIN
-  SELECT * INTO STRICT report FROM reports WHERE id = NEW.report_id FOR NO KEY UPDATE;
+  report := lock_report(NEW.report_id);
   IF NEW.author_role = 'staff' THEN
     PERFORM require_staff(NEW.author_id, report);
   ELSIF (NEW.author_id = report.user_id) IS NOT TRUE THEN
@@ -241,3 +253,6 @@ END $$;
 
 CREATE TRIGGER announce_handover AFTER INSERT ON handovers
 FOR EACH ROW EXECUTE FUNCTION announce_handover();
+
+-- With EXECUTE, any role could attach a SECURITY DEFINER function to its own temporary table.
+REVOKE EXECUTE ON FUNCTION apply_status_event, check_message, announce_message FROM PUBLIC;

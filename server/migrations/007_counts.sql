@@ -75,6 +75,8 @@ BEGIN
   RETURN NULL;
 END $$;
 
+REVOKE EXECUTE ON FUNCTION count_report FROM PUBLIC;
+
 CREATE TRIGGER count_report AFTER INSERT OR DELETE OR UPDATE OF
   municipality_id, category_id, status, awaiting_reply, hidden_by_citizen, hidden_by_staff,
   submitted_on, lat_steps, lng_steps

@@ -139,6 +139,37 @@ describe("a case system writing SQL", () => {
     await assert.rejects(run("SELECT auth_subject FROM users"), /permission denied/);
   });
 
+  it("cannot execute any SECURITY DEFINER trigger function", async () => {
+    const { run } = await cast();
+    const executableFunctions = await run(`
+      SELECT proname FROM pg_proc
+      WHERE prosecdef AND prorettype = 'trigger'::regtype AND has_function_privilege(oid, 'EXECUTE')`);
+    assert.deepEqual(executableFunctions, []);
+  });
+
+  async function assertGrantRejected(roleOptions) {
+    const role = uniqueName();
+    roles.push(role);
+    await onServer(`CREATE ROLE ${role} ${roleOptions}`);
+    const town = await world.town();
+    await assert.rejects(grantCaseSystem(world.db, role, town.id), /beyond one municipality/);
+  }
+
+  for (const roleOptions of [
+    "CREATEROLE",
+    "REPLICATION",
+    "IN ROLE CURRENT_USER",
+    "IN ROLE pg_read_server_files",
+  ]) {
+    it(`is not granted to a role created with ${roleOptions}`, () =>
+      assertGrantRejected(roleOptions));
+  }
+
+  it("is not granted to a member of another case system's role", async () => {
+    const { role } = await cast();
+    await assertGrantRejected(`IN ROLE "${role}"`);
+  });
+
   it("loses everything when revoked, and is never granted to a role that could see more", async () => {
     const { town, role, run } = await cast();
     await revokeCaseSystem(world.db, role);

@@ -11,16 +11,29 @@ const PRIVILEGES = [
   "INSERT (id, report_id, author_id, author_role, body) ON messages",
 ];
 
+const UNCONFINED_BUILT_IN_ROLES = [
+  "pg_read_all_data",
+  "pg_write_all_data",
+  "pg_read_server_files",
+  "pg_write_server_files",
+  "pg_execute_server_program",
+];
+
 // Not sql.id, which would put a role's name into snake case like a column's.
 const quoted = (role: string): RawBuilder<unknown> => sql.raw(pg.escapeIdentifier(role));
 
+/** `unconfined` is true if the role, or a role that it can SET ROLE to, can access other data. */
 async function findRole(db: Database, role: string): Promise<{ unconfined: boolean } | undefined> {
   const { rows } = await sql<{ unconfined: boolean }>`
-    SELECT rolbypassrls
-      OR pg_has_role(oid, (SELECT relowner FROM pg_class WHERE oid = 'reports'::regclass), 'MEMBER')
-      OR pg_has_role(oid, 'pg_read_all_data', 'MEMBER')
-      OR pg_has_role(oid, 'pg_write_all_data', 'MEMBER') AS unconfined
-    FROM pg_roles WHERE rolname = ${role}
+    SELECT bool_or(
+      granted.rolsuper OR granted.rolbypassrls OR granted.rolcreaterole OR granted.rolreplication
+      OR granted.rolname = ANY (${UNCONFINED_BUILT_IN_ROLES})
+      OR granted.oid = (SELECT relowner FROM pg_class WHERE oid = 'reports'::regclass)
+      OR granted.rolname IN (SELECT role_name FROM case_system_roles WHERE role_name <> ${role})
+    ) AS unconfined
+    FROM pg_roles member JOIN pg_roles granted ON pg_has_role(member.oid, granted.oid, 'MEMBER')
+    WHERE member.rolname = ${role}
+    GROUP BY member.oid
   `.execute(db);
   return rows[0];
 }
