@@ -44,13 +44,34 @@ describe("addresses import", () => {
     assert.equal((await operator.place(1, 2)).address, "Near 1 Quay");
   });
 
-  it("doubles nothing, and corrects names and positions from a file of any name", async () => {
+  it("doubles nothing, and corrects names and positions from a file of the same name", async () => {
     const first = csv("1,1,1,Qauy,", "1,1.001,2,Quay,", "1,1.002,3,Quay,");
     await load(first);
     assert.match(await load(first), /3, in place of 3/);
-    await load(csv("1,1,1,Quay,", "1.003,1.001,2,Quay,"), "corrections.csv");
+    await load(csv("1,1,1,Quay,", "1.003,1.001,2,Quay,", "1,1.002,3,Quay,"));
     assert.deepEqual(await stored(), ["1 Quay|1|1", "2 Quay|1.003|1.001", "3 Quay|1|1.002"]);
   });
+
+  it("replaces the row at the same position from a file of any name", async () => {
+    await load(csv("1,1,1,Qauy,"));
+    await load(csv("1,1,1,Quay,"), "corrections.csv");
+    assert.deepEqual(await stored(), ["1 Quay|1|1"]);
+  });
+
+  it("keeps rows with equal labels from two parts of a split file", async () => {
+    await load(csv("1,1,1,Quay,"), "part-1.csv");
+    await load(csv("1,1.001,1,Quay,"), "part-2.csv");
+    assert.deepEqual(await stored(), ["1 Quay|1|1", "1 Quay|1|1.001"]);
+  });
+
+  it("rejects a STREET over 150 characters", () =>
+    refused(/Row 2.*exceeds 150/, csv(`1,1,,${"x".repeat(151)},`)));
+
+  it("reports a malformed quote in a title row", () =>
+    refused(
+      /above the header has a malformed quoted field/,
+      `"Kodiak" addresses\n${csv("1,1,1,Quay,")}`,
+    ));
 
   it("drops what a file's new edition lacks, but keeps another town's file of that name", async () => {
     await load(csv("2,2,1,Quay,"));
@@ -121,7 +142,7 @@ describe("streets import", () => {
       block("Avenue", 1.002, 1.01),
       feature({ name: "Dot" }, line([1, 1])),
     );
-    await load("corrected.geojson", block("Main Street", 1, 1), block("Avenue", 1, 1.0106));
+    await load("town.geojson", block("Main Street", 1, 1), block("Avenue", 1, 1.0106));
 
     assert.deepEqual(await world.query`SELECT count(*) FROM streets`, [{ count: 3 }]);
     assert.equal(await address(1.001, 1), "Near Main Street");

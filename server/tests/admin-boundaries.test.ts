@@ -172,6 +172,31 @@ describe("municipalities import", () => {
     );
   });
 
+  it("rejects an enclosing boundary that has a known municipality's row number", async () => {
+    await load(feature({}, square(20, 0, 20.1, 0.1), 20), "--name", "Town");
+    await refused(
+      /belongs to “Town”/,
+      feature({}, square(19.5, -0.5, 20.5, 0.5), 20),
+      "--name",
+      "County",
+    );
+  });
+
+  it("rejects a nearby, disjoint boundary that has a known municipality's name as its code", async () => {
+    await load(square(22, 0, 22.1, 0.1), "--name", "Blandy");
+    await refused(/belongs to “Blandy”/, square(22.4, 0, 22.5, 0.1), "--name", "Blandy");
+  });
+
+  for (const geometry of [{}, { type: "Polygon", coordinates: null }]) {
+    it(`skips a feature whose geometry is ${JSON.stringify(geometry)}`, async () => {
+      const file = collection(
+        feature({ name: "Complete" }, square(24, 0, 24.1, 0.1)),
+        feature({ name: "Empty" }, geometry),
+      );
+      assert.match(await load(file, ...BY_NAME), /Skipped feature 2/);
+    });
+  }
+
   it("names the cause of a refusal, and imports no part of the file", async () => {
     const good = feature({ name: "Good", tags: { ref: 1 } }, square(7, 0, 7.1, 0.1));
     await refused(/“NAME”.*--name-property.*name, tags.ref/, good, "--name-property", "NAME");

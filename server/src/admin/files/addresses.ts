@@ -1,8 +1,8 @@
-import type { Point } from "@townmend/core";
+import { textLength, type Point } from "@townmend/core";
 import type { AddressPoint } from "../../municipalities/imports/addresses";
 import { figure } from "../output";
 import { findHeader, readRows, type CsvRow } from "./csv";
-import { tidy } from "./place-name";
+import { MAX_NAME_LENGTH, tidy } from "./place-name";
 
 const HEADERS = {
   LON: /^(lon|lng|long|longitude)$/i,
@@ -49,6 +49,11 @@ function addressReader(header: string[]): (row: CsvRow) => AddressPoint | undefi
     const [lon, lat, street, house, city] = columns.map((index) => tidy(cells[index] ?? ""));
     if (!lon || !lat || !street || HEADERS.LON.test(lon)) return undefined;
     const label = house ? `${house} ${street}` : street;
+    if (textLength(label) > MAX_NAME_LENGTH || textLength(city ?? "") > MAX_NAME_LENGTH) {
+      throw new Error(
+        `Row ${number}: NUMBER with STREET, or CITY, exceeds ${MAX_NAME_LENGTH} characters.`,
+      );
+    }
     return { ...pointOf(number, lon, lat), label, city: city || null };
   };
 }

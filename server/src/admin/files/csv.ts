@@ -31,6 +31,18 @@ export async function findHeader(
     const { data } = Papa.parse<string[]>(start, { ...dialect, preview: MAX_TITLE_ROWS + 1 });
     const index = data.findIndex(isHeader);
     if (data[index]) return { dialect, number: index + 1, cells: data[index] };
+
+    // fastMode ignores quotes, so it finds a header that a title row's malformed quote has enclosed.
+    const unquotedRows = Papa.parse<string[]>(start, {
+      ...dialect,
+      preview: MAX_TITLE_ROWS + 1,
+      fastMode: true,
+    }).data;
+    if (unquotedRows.some(isHeader)) {
+      throw new Error(
+        "A row above the header has a malformed quoted field. Remove that row or its quotes.",
+      );
+    }
   }
   return { firstLine: /.{0,200}/.exec(start.trim())?.[0] ?? "" };
 }

@@ -26,10 +26,18 @@ const geometrySchema: z.ZodType<Geometry> = z.discriminatedUnion("type", [
   }),
 ]);
 
+/** Some exporters write these in place of a null geometry. */
+const emptyGeometrySchema = z.union([z.strictObject({}), z.object({ coordinates: z.null() })]);
+
 const featureSchema = z.object({
   id: z.unknown().optional(),
   properties: z.unknown().optional(),
-  geometry: geometrySchema.nullish(),
+  geometry: z
+    .preprocess(
+      (value) => (emptyGeometrySchema.safeParse(value).success ? null : value),
+      geometrySchema.nullable(),
+    )
+    .optional(),
 });
 export type Feature = z.infer<typeof featureSchema>;
 

@@ -1,6 +1,8 @@
 import { textSchema } from "@townmend/core";
 import { z } from "zod";
 
+export const MAX_NAME_LENGTH = 150;
+
 /** A file's text on one line, without control characters, and in Unicode's composed form. */
 export const tidy = (text: string): string =>
   text
@@ -12,4 +14,4 @@ export const tidy = (text: string): string =>
 export const placeNameSchema = z
   .string()
   .overwrite(tidy)
-  .pipe(textSchema({ min: 1, max: 150 }));
+  .pipe(textSchema({ min: 1, max: MAX_NAME_LENGTH }));

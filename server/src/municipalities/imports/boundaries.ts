@@ -47,8 +47,14 @@ async function requireSamePlaces(trx: Database, countryCode: string): Promise<vo
   const { rows } = await sql<{ code: string; name: string; knownName: string }>`
     SELECT r.code, r.name, known.name AS known_name
     FROM repaired r JOIN municipalities known ON (known.country_code, known.code) = (${countryCode}, r.code)
-    WHERE CASE WHEN r.name = known.name THEN NOT ST_Expand(known.boundary, 1) && r.boundary
-      ELSE NOT (ST_Covers(r.boundary, known.centre) OR ST_Covers(known.boundary, ST_PointOnSurface(r.boundary)))
+    WHERE NOT CASE
+      -- Only the id matches: the boundaries must overlap by half of the larger one.
+      WHEN r.name <> known.name THEN 2 * ST_Area(ST_Intersection(r.boundary, known.boundary))
+        >= greatest(ST_Area(r.boundary), ST_Area(known.boundary))
+      -- Only the name matches.
+      WHEN r.code = r.name THEN ST_Intersects(r.boundary, known.boundary)
+      -- Both match: the boundaries must be within 1 degree.
+      ELSE ST_Expand(known.boundary, 1) && r.boundary
     END
     LIMIT 1
   `.execute(trx);

@@ -3,24 +3,18 @@ import type { Database } from "../../database/connect";
 import { Refusal } from "../../refusal";
 import { inImport } from "./transaction";
 
-/** Addresses and streets carry no ids. These say when a `fresh` row corrects an `old` one. */
+/** Addresses and streets have no ids. `isMoved` matches a `fresh` row to an `old` one near it. */
 const LAYERS = {
   addresses: {
     shape: sql`point`,
-    corrections: [
-      sql`fresh.point = old.point`,
-      sql`fresh.label = old.label AND coalesce(fresh.city, '') = coalesce(old.city, '')
-        AND fresh.point::geography <-> old.point::geography < 1000`,
-    ],
+    isMoved: sql`fresh.label = old.label AND coalesce(fresh.city, '') = coalesce(old.city, '')
+      AND fresh.point::geography <-> old.point::geography < 1000`,
   },
   streets: {
     shape: sql`line`,
-    corrections: [
-      sql`fresh.line = old.line`,
-      // Beside the old line all along, so that the next block of the same street is left alone.
-      sql`fresh.name = old.name AND fresh.line && ST_Expand(old.line, 0.001)
-        AND ST_HausdorffDistance(fresh.line, old.line) < ST_Length(old.line) / 2`,
-    ],
+    // The Hausdorff distance excludes the adjacent block of the same street.
+    isMoved: sql`fresh.name = old.name AND fresh.line && ST_Expand(old.line, 0.001)
+      AND ST_HausdorffDistance(fresh.line, old.line) < ST_Length(old.line) / 2`,
   },
 };
 type Layer = keyof typeof LAYERS;
@@ -55,16 +49,19 @@ async function removeCorrected(trx: Database, layer: Layer, importId: number): P
   await sql`CREATE TEMP TABLE removed (import_id integer, total bigint) ON COMMIT DROP`.execute(
     trx,
   );
+  const { shape, isMoved } = LAYERS[layer];
+  const freshRows = sql`SELECT FROM ${table} fresh WHERE fresh.import_id = ${sql.lit(importId)}`;
+  const hasSameFileName = sql`file_name = (SELECT file_name FROM imports WHERE id = ${importId})`;
   const conditions = [
-    ...LAYERS[layer].corrections.map(
-      (corrects) =>
-        sql`EXISTS (SELECT FROM ${table} fresh WHERE fresh.import_id = ${sql.lit(importId)} AND ${corrects})`,
-    ),
+    sql`EXISTS (${freshRows} AND fresh.${shape} = old.${shape})`,
+    // Limited to one file name, because two parts of a split file contain distinct, similar rows.
+    sql`import_id = ANY (ARRAY(SELECT id FROM imports WHERE ${hasSameFileName}))
+      AND EXISTS (${freshRows} AND ${isMoved})`,
     // What is left of the same file's last edition. The name alone would not tell: two towns may
     // each send an addresses.csv.
     sql`import_id = ANY (ARRAY(
       SELECT id FROM imports JOIN removed ON import_id = id
-      WHERE file_name = (SELECT file_name FROM imports WHERE id = ${importId})
+      WHERE ${hasSameFileName}
       GROUP BY id HAVING sum(total) >= (SELECT count(*) FROM ${table} WHERE import_id = id)
     ))`,
   ];
