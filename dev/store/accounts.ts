@@ -41,7 +41,9 @@ export function memorySignIn(tables: MemoryTables): SignInStore {
     lockCodes: async (by, hash) => select(tables.signInCodes, { [by]: hash }),
     addCode: async (code) => void tables.signInCodes.push(code),
     setTriesLeft: async (id, triesLeft) => update(tables.signInCodes, { id }, { triesLeft }),
-    removeCodes: async (by, value) => void remove(tables.signInCodes, { [by]: value }),
+    removeCode: async (id) => void remove(tables.signInCodes, { id }),
+    anonymizeCodes: async (emailHash) =>
+      update(tables.signInCodes, { emailHash }, { emailHash: "" }),
     addSession: async (session) => void tables.sessions.push(session),
     async findSession(tokenHash) {
       const session = find(tables.sessions, { tokenHash });

@@ -53,7 +53,7 @@ export async function sendCode(
   } catch (error) {
     // An outage uses up none of the hour's codes. An address that takes no mail does.
     const wrongAddress = error instanceof Refusal && error.code === "invalid";
-    if (!wrongAddress) await store.signIn.removeCodes("id", id);
+    if (!wrongAddress) await store.signIn.removeCode(id);
     throw error;
   }
 }

@@ -56,6 +56,6 @@ export function changeUser(store: Store, caller: Account, changes: UserChanges):
 export function deleteAccount(store: Store, account: Account): Promise<void> {
   return store.transaction(async ({ accounts, signIn }) => {
     await accounts.erase(account.id);
-    await signIn.removeCodes("emailHash", digest(account.authSubject));
+    await signIn.anonymizeCodes(digest(account.authSubject));
   });
 }

@@ -7,7 +7,9 @@ export interface SignInStore {
   lockCodes(by: "emailHash" | "clientHash", hash: string): Promise<SignInCodeRow[]>;
   addCode(code: SignInCodeRow): Promise<void>;
   setTriesLeft(id: string, triesLeft: number): Promise<void>;
-  removeCodes(by: "id" | "emailHash", value: string): Promise<void>;
+  removeCode(id: string): Promise<void>;
+  /** Clears `emailHash`, which invalidates the codes. They still count against their client's quota. */
+  anonymizeCodes(emailHash: string): Promise<void>;
   addSession(session: SessionRow): Promise<void>;
   findSession(tokenHash: string): Promise<(Account & { lastUsedAt: string }) | undefined>;
   touchSession(tokenHash: string, lastUsedAt: string): Promise<void>;
@@ -30,8 +32,16 @@ export function sqlSignInStore(db: Database): SignInStore {
       await db.updateTable("signInCodes").set({ triesLeft }).where("id", "=", id).execute();
     },
 
-    async removeCodes(by, value) {
-      await db.deleteFrom("signInCodes").where(by, "=", value).execute();
+    async removeCode(id) {
+      await db.deleteFrom("signInCodes").where("id", "=", id).execute();
+    },
+
+    async anonymizeCodes(emailHash) {
+      await db
+        .updateTable("signInCodes")
+        .set({ emailHash: "" })
+        .where("emailHash", "=", emailHash)
+        .execute();
     },
 
     async addSession(session) {

@@ -54,6 +54,7 @@ async function addStaff(db: Database, email: string, options: StaffOptions): Pro
     { role: "staff", municipalityId: municipality.id, displayName },
     `is staff of ${label(municipality)}${leaving}`,
   );
+  if (account.blocked) console.log(`The account is blocked. Run: users unblock ${email}`);
   if (displayName === DEFAULT_DISPLAY_NAME) {
     console.log(`Colleagues see “${displayName}” until it is changed in Profile or with --name.`);
   }

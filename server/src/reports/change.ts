@@ -40,6 +40,9 @@ export function changeReport(
 ): Promise<Report> {
   return store.transaction(async (records) => {
     const { report, side } = await lockReport(records, account, id);
+    if (isPublic && account.blocked) {
+      throw new Refusal("forbidden", "This account is blocked and cannot publish a report.");
+    }
     const update = {
       ...(categoryId !== undefined && (await correctedCategory(records, report, side, categoryId))),
       ...(isPublic !== undefined && visibility(report, side, isPublic)),

@@ -124,6 +124,26 @@ export default function accounts(world) {
     assert.equal((await citizen.call("DELETE", "/me")).status, 204);
   });
 
+  it("does not let a blocked account publish a hidden report", async () => {
+    const citizen = await world.citizen();
+    const { id } = await citizen.report(await world.town(), { isPublic: false });
+    await world.store.accounts.update(citizen.id, { blocked: true });
+    assertRefused(
+      await citizen.call("PATCH", `/reports/${id}`, { isPublic: true }),
+      403,
+      "forbidden",
+    );
+  });
+
+  it("counts a deleted account's codes against their client's quota", async () => {
+    const clientHeaders = { "x-forwarded-for": "192.0.2.77" };
+    const citizen = await world.citizen();
+    for (let count = 0; count < 99; count++) await askForCode(uniqueEmail(), clientHeaders);
+    await askForCode(citizen.email, clientHeaders);
+    await citizen.ok("DELETE", "/me");
+    assertRefused(await askForCode(uniqueEmail(), clientHeaders), 429, "rate_limited");
+  });
+
   it("keeps a deleted account's reports and messages without their author", async () => {
     const [town, citizen] = [await world.town(), await world.citizen()];
     const report = await citizen.report(town);
