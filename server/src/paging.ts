@@ -1,4 +1,4 @@
-import { instantSchema, type Page, type PageQuery, type ReportSummary } from "@townmend/core";
+import type { Page, PageQuery, ReportSummary } from "@townmend/core";
 import { z } from "zod";
 import { Refusal } from "./refusal";
 
@@ -17,7 +17,7 @@ export interface Order<Row, Key> {
 export type ReportKey = [submittedAt: string, reference: number];
 
 export const BY_SUBMISSION: Order<ReportSummary, ReportKey> = {
-  key: z.tuple([instantSchema.refine((at) => at >= "0001"), z.int()]),
+  key: z.tuple([z.iso.datetime({ precision: 3 }).refine((at) => at >= "0001"), z.int()]),
   keyOf: ({ submittedAt, reference }) => [submittedAt, Number(reference)],
 };
 

@@ -40,14 +40,17 @@ function filterSchema<Value extends string>(
     .optional();
 }
 
-export const statusFilterSchema = filterSchema(statusSchema);
+export const statusFilterSchema = filterSchema(statusSchema).describe(
+  `Comma-separated, from: ${STATUSES.join(", ")}`,
+);
 
 export const bboxSchema = z
   .tuple([lngSchema, latSchema, lngSchema, latSchema], "Use west,south,east,north.")
   .refine(([, south, , north]) => south <= north, "South must not lie above north.");
 export const bboxQuerySchema = commaSeparatedSchema
   .pipe(z.array(queryNumberSchema))
-  .pipe(bboxSchema);
+  .pipe(bboxSchema)
+  .describe("west,south,east,north in degrees. west > east crosses the antimeridian.");
 
 export const pointQuerySchema = z.object({
   lat: queryNumberSchema.pipe(latSchema),
@@ -61,14 +64,17 @@ export type Period = z.infer<typeof periodSchema>;
 /** The filters that the portal and the staff queue share. */
 export const reportFilterSchema = periodSchema.extend({
   status: statusFilterSchema,
-  category: filterSchema(idSchema),
+  category: filterSchema(idSchema).describe("Comma-separated category ids"),
   bbox: bboxQuerySchema.optional(),
 });
 export type ReportFilter = z.infer<typeof reportFilterSchema>;
 
 export const pageQuerySchema = z.object({
-  cursor: z.string().max(1000).optional(),
-  limit: queryNumberSchema.pipe(z.int().min(1).max(PAGE_SIZE.max)).default(PAGE_SIZE.default),
+  cursor: z.string().max(1000).optional().describe("The nextCursor of the previous page"),
+  limit: queryNumberSchema
+    .pipe(z.int().min(1).max(PAGE_SIZE.max))
+    .default(PAGE_SIZE.default)
+    .describe(`1 to ${PAGE_SIZE.max}, by default ${PAGE_SIZE.default}`),
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 
