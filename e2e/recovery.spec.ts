@@ -187,3 +187,17 @@ test("a typed message survives a 401 and a new sign-in", async ({
   await signIn(page, citizen.email, product);
   await expect(replyField).toHaveValue("It is getting worse");
 });
+
+test("a report is sent although the server rejects the device's time zone", async ({
+  town,
+  citizen,
+  open,
+}) => {
+  const page = await open("home", { as: citizen, at: town, serviceWorkers: "block" });
+  await page.route("**/reports", (route) => {
+    const postData = route.request().postData().replace("Europe/London", "Europe/Unknown");
+    return route.continue({ postData });
+  });
+  await draftReport(page);
+  await submitReport(page);
+});

@@ -33,8 +33,16 @@ export async function deliver(
     deviceModel,
     capturedAt,
   };
-  const create = (photoKey: string): Promise<CreatedReport> =>
-    sendReport(http, { ...report, photoKey }, controller.signal);
+
+  async function createReport(photoKey: string): Promise<CreatedReport> {
+    try {
+      return await sendReport(http, { ...report, photoKey }, controller.signal);
+    } catch (error) {
+      if (!hasCode(error, "invalid")) throw error;
+      // The phone may have newer time zone data than the server, and the citizen cannot edit `timezone`.
+      return sendReport(http, { ...report, photoKey, timezone: "UTC" }, controller.signal);
+    }
+  }
 
   async function uploadAndCreate(): Promise<CreatedReport> {
     const uri = await drafts.locatePhoto(chosenPhoto(draft));
@@ -42,11 +50,11 @@ export async function deliver(
     if (!photo) throw new ApiError("bad_photo", OUTBOX.photoLost);
     const { photoKey } = await uploadPhoto(http, photo, controller, onProgress);
     await drafts.change(id, { photoKey });
-    return create(photoKey);
+    return createReport(photoKey);
   }
 
   if (!draft.photoKey) return uploadAndCreate();
-  return create(draft.photoKey).catch((error: unknown) => {
+  return createReport(draft.photoKey).catch((error: unknown) => {
     if (!hasCode(error, "photo_missing")) throw error;
     return uploadAndCreate();
   });
