@@ -27,7 +27,8 @@ CREATE TABLE folded_queue_counts (
   PRIMARY KEY (municipality_id, category_id, status, awaiting_reply)
 ) WITH (fillfactor = 80);
 
--- Public reports by tile: `x` and `y` are their public steps shifted right by 8.
+-- Public reports by tile: `x` and `y` are their public steps shifted right by 8. Rows with the nil
+-- UUID as `category_id` hold the totals of all categories.
 CREATE TABLE folded_tile_counts (
   x integer,
   y integer,
@@ -36,27 +37,37 @@ CREATE TABLE folded_tile_counts (
   count integer NOT NULL,
   lat_steps_sum double precision NOT NULL,
   lng_steps_sum double precision NOT NULL,
-  PRIMARY KEY (x, y, category_id, status)
+  PRIMARY KEY (category_id, x, y, status)
 ) WITH (fillfactor = 80);
-CREATE INDEX folded_tile_counts_by_kind ON folded_tile_counts (category_id, status, x, y);
 
 CREATE TABLE folded_monthly_tile_counts (
   month date,
   LIKE folded_tile_counts,
-  PRIMARY KEY (month, x, y, category_id, status)
+  PRIMARY KEY (category_id, month, x, y, status)
 );
+
+-- Returns one row for the change's category and one for the totals, or none if it is not public.
+CREATE FUNCTION get_tile_changes(change count_changes) RETURNS SETOF folded_monthly_tile_counts
+LANGUAGE sql IMMUTABLE BEGIN ATOMIC
+  SELECT change.month, change.x, change.y, category.id, change.status,
+    change.count, change.lat_steps_sum, change.lng_steps_sum
+  FROM (VALUES (change.category_id), ('00000000-0000-0000-0000-000000000000')) category (id)
+  WHERE change.is_public;
+END;
 
 CREATE VIEW queue_counts AS
 SELECT * FROM folded_queue_counts UNION ALL
 SELECT municipality_id, category_id, status, awaiting_reply, count FROM count_changes;
 
+CREATE VIEW tile_changes AS
+SELECT tile.* FROM count_changes, get_tile_changes(count_changes) tile;
+
 CREATE VIEW tile_counts AS
 SELECT * FROM folded_tile_counts UNION ALL
-SELECT x, y, category_id, status, count, lat_steps_sum, lng_steps_sum FROM count_changes WHERE is_public;
+SELECT x, y, category_id, status, count, lat_steps_sum, lng_steps_sum FROM tile_changes;
 
 CREATE VIEW monthly_tile_counts AS
-SELECT * FROM folded_monthly_tile_counts UNION ALL
-SELECT month, x, y, category_id, status, count, lat_steps_sum, lng_steps_sum FROM count_changes WHERE is_public;
+SELECT * FROM folded_monthly_tile_counts UNION ALL SELECT * FROM tile_changes;
 
 CREATE FUNCTION count_change(report reports, sign integer) RETURNS SETOF count_changes
 LANGUAGE sql IMMUTABLE BEGIN ATOMIC
@@ -88,6 +99,7 @@ INSERT INTO count_changes SELECT change.* FROM reports, count_change(reports, 1)
 CREATE FUNCTION fold_counts(at_most integer) RETURNS integer LANGUAGE plpgsql AS $$
 DECLARE
   changes count_changes[];
+  tile_deltas folded_monthly_tile_counts[];
 BEGIN
   IF pg_try_advisory_xact_lock('count_changes'::regclass::oid::bigint) THEN
     WITH taken AS (
@@ -109,9 +121,11 @@ BEGIN
   WHEN MATCHED THEN UPDATE SET count = kept.count + added.count
   WHEN NOT MATCHED THEN INSERT VALUES (added.*);
 
+  tile_deltas := ARRAY(SELECT tile FROM unnest(changes) change, get_tile_changes(change) tile);
+
   MERGE INTO folded_tile_counts kept USING (
     SELECT x, y, category_id, status, sum(count) AS count, sum(lat_steps_sum) AS lat, sum(lng_steps_sum) AS lng
-    FROM unnest(changes) WHERE is_public GROUP BY 1, 2, 3, 4
+    FROM unnest(tile_deltas) GROUP BY 1, 2, 3, 4
   ) added ON (kept.x, kept.y, kept.category_id, kept.status) = (added.x, added.y, added.category_id, added.status)
   WHEN MATCHED AND (kept.count, lat_steps_sum, lng_steps_sum) = (-added.count, -lat, -lng) THEN DELETE
   WHEN MATCHED THEN UPDATE
@@ -120,7 +134,7 @@ BEGIN
 
   MERGE INTO folded_monthly_tile_counts kept USING (
     SELECT month, x, y, category_id, status, sum(count) AS count, sum(lat_steps_sum) AS lat, sum(lng_steps_sum) AS lng
-    FROM unnest(changes) WHERE is_public GROUP BY 1, 2, 3, 4, 5
+    FROM unnest(tile_deltas) GROUP BY 1, 2, 3, 4, 5
   ) added ON (kept.month, kept.x, kept.y, kept.category_id, kept.status)
     = (added.month, added.x, added.y, added.category_id, added.status)
   WHEN MATCHED AND (kept.count, lat_steps_sum, lng_steps_sum) = (-added.count, -lat, -lng) THEN DELETE

@@ -10,10 +10,11 @@ import { openPostgres } from "./support/postgres-backend";
 import { anyReport, CATEGORIES } from "./support/random-reports";
 
 const TILE =
-  "floor(lng_steps / 256.0)::int AS x, floor(lat_steps / 256.0)::int AS y, category_id, status";
+  "floor(lng_steps / 256.0)::int AS x, floor(lat_steps / 256.0)::int AS y, category.id AS category_id, status";
 const MONTH = "to_char(submitted_on, 'YYYY-MM-01')::date AS month";
-const IN_TILE =
-  "1 AS count, lat_steps::float8 AS lat_steps_sum, lng_steps::float8 AS lng_steps_sum FROM reports WHERE is_public";
+const IN_TILE = `1 AS count, lat_steps::float8 AS lat_steps_sum, lng_steps::float8 AS lng_steps_sum
+  FROM reports, unnest(ARRAY[category_id, '00000000-0000-0000-0000-000000000000']) category (id)
+  WHERE is_public`;
 const TILE_SUMS = ["count", "lat_steps_sum", "lng_steps_sum"];
 
 /** For each view: its key, its figures, and the same from the reports themselves. */

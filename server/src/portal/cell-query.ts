@@ -9,6 +9,15 @@ const firstStep = (tile: Sql): Sql => sql`(${tile} << ${sql.lit(TILE_LEVEL)})`;
 const OF_TILE = sql`${firstStep(sql`x`)}, ${firstStep(sql`y`)}, count, lng_steps_sum, lat_steps_sum`;
 const OF_REPORT = sql`lng_steps, lat_steps, 1, lng_steps::float8, lat_steps::float8`;
 
+/** The `category_id` of the rows that hold the totals of all categories. */
+const ALL_CATEGORIES_ID = "00000000-0000-0000-0000-000000000000";
+
+/** The condition on `tile_counts` or `monthly_tile_counts` that counts each matching report once. */
+function buildCountCondition({ status, category }: ReportFilter, tiles: Bbox[]): Sql {
+  const categoryIds = category?.filter((id) => id !== ALL_CATEGORIES_ID) ?? [ALL_CATEGORIES_ID];
+  return allOf(ofKind({ status, category: categoryIds }), inBoxes(tiles, sql`x`, sql`y`));
+}
+
 const tilesTouching = (box: Bbox): Bbox => box.map((steps) => steps >> TILE_LEVEL) as Bbox;
 
 function tilesWithin([west, south, east, north]: Bbox): Bbox {
@@ -19,7 +28,7 @@ function tilesWithin([west, south, east, north]: Bbox): Bbox {
 /** Whole tiles come from the kept counts. Only the odd days at a period's ends need the reports. */
 function wholeTiles(filter: ReportFilter, tiles: Bbox[]): Sql[] {
   const { from, to } = filter;
-  const counted = sql`${ofKind(filter)} AND ${inBoxes(tiles, sql`x`, sql`y`)}`;
+  const counted = buildCountCondition(filter, tiles);
   if (!from && !to) return [sql`SELECT ${OF_TILE} FROM tile_counts WHERE ${counted}`];
 
   const [start, end] = [sql`${from ?? "-infinity"}::date`, sql`(${to ?? "infinity"}::date + 1)`];
@@ -44,7 +53,7 @@ function selectPartialTiles(filter: ReportFilter, box: Bbox, whole: Bbox[]): Sql
   return sql`
     SELECT found.* FROM (
       SELECT DISTINCT x, y FROM tile_counts
-      WHERE ${ofKind(filter)} AND ${inBoxes([tilesTouching(box)], sql`x`, sql`y`)}
+      WHERE ${buildCountCondition(filter, [tilesTouching(box)])}
         AND NOT ${inBoxes(whole, sql`x`, sql`y`)}
     ) tile, LATERAL (
       SELECT ${OF_REPORT} FROM reports
