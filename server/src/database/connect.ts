@@ -64,11 +64,16 @@ function preparingClient(client: pg.PoolClient): PostgresPoolClient {
 
   async function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
     if (outage) raiseOutage(outage);
-    return client.query({ name: statementName(text), text, values }).catch((error: unknown) => {
-      if (!isOutage(error)) throw error;
-      outage = error;
-      raiseOutage(error);
-    });
+    const result = await client
+      .query({ name: statementName(text), text, values })
+      .catch((error: unknown) => {
+        if (!isOutage(error)) throw error;
+        outage = error;
+        raiseOutage(error);
+      });
+    // pg's `result` stays reachable until the next major garbage collection. Moving the rows out of
+    // it lets a minor collection free them, which keeps the heap small during a long export.
+    return { ...result, rows: result.rows.splice(0) };
   }
 
   // Kysely's type also has a form that takes a cursor, which nothing here uses.
