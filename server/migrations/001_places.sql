@@ -11,6 +11,10 @@ RETURN CASE
   ]
 END;
 
+-- json_build_object is only STABLE in general, but its output for uuid and text never varies.
+CREATE FUNCTION build_municipality_ref(id uuid, name text) RETURNS json LANGUAGE sql IMMUTABLE
+RETURN json_build_object('id', id, 'name', name);
+
 CREATE TABLE municipalities (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   country_code text COLLATE "C" NOT NULL CHECK (country_code ~ '^[A-Z]{2}$'),
@@ -22,6 +26,8 @@ CREATE TABLE municipalities (
   centre geometry(Point, 4326) NOT NULL GENERATED ALWAYS AS (ST_PointOnSurface(boundary)) STORED,
   bbox double precision[] NOT NULL GENERATED ALWAYS AS (bbox_of(boundary)) STORED,
   active boolean NOT NULL,
+  -- The API's MunicipalityRef, stored so that lists do not serialize it for every row.
+  ref json NOT NULL GENERATED ALWAYS AS (build_municipality_ref(id, name)) STORED,
   UNIQUE (country_code, code)
 );
 -- Coordinates barely compress, and unpacking them would cost more than reading them.

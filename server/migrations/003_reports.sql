@@ -3,12 +3,17 @@
 CREATE FUNCTION iso_instant(value timestamptz) RETURNS text LANGUAGE sql STABLE STRICT PARALLEL SAFE
 RETURN to_char(value AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
 
+CREATE FUNCTION build_category_ref(id uuid, name text, icon text) RETURNS json LANGUAGE sql IMMUTABLE
+RETURN json_build_object('id', id, 'name', name, 'icon', icon);
+
 CREATE TABLE categories (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   municipality_id uuid REFERENCES municipalities,
   name text NOT NULL CHECK (char_length(trimmed(name)) BETWEEN 3 AND 40),
   icon text NOT NULL,
   active boolean NOT NULL DEFAULT true,
+  -- The API's CategoryRef, stored so that lists do not serialize it for every row.
+  ref json NOT NULL GENERATED ALWAYS AS (build_category_ref(id, name, icon)) STORED,
   UNIQUE NULLS NOT DISTINCT (municipality_id, name)
 );
 
@@ -81,6 +86,8 @@ CREATE TABLE reports (
   awaiting_reply boolean NOT NULL DEFAULT false
 );
 CREATE INDEX reports_by_user ON reports (user_id, submitted_at, reference);
+-- A user's entries share a few index pages, whereas each of their reports is on a different heap page.
+CREATE INDEX reports_by_user_and_id ON reports (user_id, id) INCLUDE (category_id, status);
 
 CREATE TABLE category_suggestions (
   id uuid PRIMARY KEY,

@@ -84,7 +84,7 @@ CREATE TABLE score_events (
   at timestamptz(3) NOT NULL,
   UNIQUE (report_id, reason)
 );
-CREATE INDEX score_events_by_user ON score_events (user_id, seq);
+CREATE INDEX score_events_by_user ON score_events (user_id, seq) INCLUDE (id, report_id, at, points, reason);
 
 CREATE TABLE notifications (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -99,7 +99,8 @@ CREATE TABLE notifications (
   read boolean NOT NULL DEFAULT false,
   at timestamptz(3) NOT NULL
 );
-CREATE INDEX notifications_by_user ON notifications (user_id, seq);
+CREATE INDEX notifications_by_user ON notifications (user_id, seq)
+INCLUDE (id, report_id, municipality_id, at, message_id, kind, status, read);
 CREATE INDEX notifications_by_report ON notifications (report_id);
 CREATE INDEX notifications_unread ON notifications (user_id, report_id) WHERE kind <> 'message' AND NOT read;
 

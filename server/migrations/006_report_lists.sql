@@ -48,6 +48,8 @@ CREATE INDEX reports_by_place ON reports ((lng_steps >> 8), lat_steps, lng_steps
 INCLUDE (submitted_on, submitted_at, id, category_id, is_public, status);
 CREATE INDEX reports_by_date ON reports (submitted_on, submitted_at, id)
 INCLUDE (lat_steps, lng_steps, category_id, status) WHERE is_public;
+CREATE INDEX reports_by_tile_column ON reports ((lng_steps >> 8), submitted_on, submitted_at, id)
+INCLUDE (lat_steps, lng_steps, category_id, status) WHERE is_public;
 
 -- An index answers alone only for pages that were vacuumed since they last changed.
 ALTER TABLE reports SET (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);

@@ -48,14 +48,14 @@ export function sqlSignInStore(db: Database): SignInStore {
       await db.insertInto("sessions").values(session).execute();
     },
 
-    findSession: (tokenHash) =>
-      db
-        .selectFrom("sessions")
-        .innerJoin("users", "users.id", "sessions.userId")
-        .selectAll("users")
-        .select("lastUsedAt")
-        .where("tokenHash", "=", tokenHash)
-        .executeTakeFirst(),
+    // Runs on every authenticated request, and a SQL template compiles faster than the query builder.
+    async findSession(tokenHash) {
+      const { rows } = await sql<Account & { lastUsedAt: string }>`
+        SELECT users.*, last_used_at FROM sessions JOIN users ON users.id = user_id
+        WHERE token_hash = ${tokenHash}
+      `.execute(db);
+      return rows[0];
+    },
 
     async touchSession(tokenHash, lastUsedAt) {
       await db

@@ -20,16 +20,19 @@ export interface CategoryStore {
   setSuggestionState(id: string, state: Suggestion["state"]): Promise<void>;
 }
 
+const CATEGORY_COLUMNS = ["id", "municipalityId", "name", "icon", "active"] as const;
+
 export function sqlCategoryStore(db: Database): CategoryStore {
   return {
     list: (municipalityId) =>
       db
         .selectFrom("categories")
-        .selectAll()
+        .select(CATEGORY_COLUMNS)
         .where((eb) => eb("municipalityId", "is", null).or("municipalityId", "=", municipalityId))
         .execute(),
 
-    find: (id) => db.selectFrom("categories").selectAll().where("id", "=", id).executeTakeFirst(),
+    find: (id) =>
+      db.selectFrom("categories").select(CATEGORY_COLUMNS).where("id", "=", id).executeTakeFirst(),
 
     async lock(municipalityId) {
       await sql`SELECT FROM municipalities WHERE id = ${municipalityId} FOR NO KEY UPDATE`.execute(

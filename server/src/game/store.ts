@@ -22,7 +22,8 @@ export interface GameStore {
 }
 
 const CATEGORY_NAME = sql`(
-  SELECT name FROM categories WHERE id = (SELECT category_id FROM reports WHERE id = e.report_id)
+  SELECT name FROM categories
+  WHERE id = (SELECT category_id FROM reports WHERE user_id = e.user_id AND id = e.report_id)
 )`;
 
 /** A user's slice of one table, aliased `e`. The look-ups around it run for these rows alone. */

@@ -41,7 +41,7 @@ export interface MunicipalityStore {
 const EDGE_DEGREES = 1e-9;
 
 export function municipalityRef(id: Expression<unknown>): RawBuilder<MunicipalityRef> {
-  return sql`(SELECT json_build_object('id', m.id, 'name', m.name) FROM municipalities m WHERE m.id = ${id})`;
+  return sql`(SELECT m.ref FROM municipalities m WHERE m.id = ${id})`;
 }
 
 const named = (q = ""): RawBuilder<boolean> =>

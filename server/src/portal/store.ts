@@ -11,7 +11,7 @@ import { municipalityRef } from "../municipalities/store";
 import type { Slice } from "../paging";
 import { CATEGORY_REF } from "../reports/columns";
 import { allOf, during, ofKind, type Sql } from "../reports/conditions";
-import { onSteps, selectIdsInBoxes, stepsWithin } from "../reports/grid";
+import { listTileColumns, onSteps, selectIdsInBoxes, stepsWithin, tileOf } from "../reports/grid";
 import { selectFilteredPage, selectReportsByIds } from "../reports/filtered-page";
 import { cellQuery } from "./cell-query";
 
@@ -48,6 +48,23 @@ const NEWEST_FIRST = sql`ORDER BY submitted_on DESC, submitted_at DESC, id DESC`
 
 /** The scan in list order reads at most this many times the page size. */
 const MAX_SCANNED_PAGES = 60;
+const MAX_MERGED_TILE_COLUMNS = 6;
+
+function selectNewest(condition: Sql, rowCount: number): Sql {
+  return sql`SELECT * FROM reports WHERE ${condition} ${NEWEST_FIRST} LIMIT ${rowCount}`;
+}
+
+/** Like `selectNewest`. If `boxes` span few tile columns, only those columns are read. */
+function selectNewestAround(boxes: Bbox[], condition: Sql, rowCount: number): Sql {
+  const columns = listTileColumns(boxes);
+  if (columns.length === 0 || columns.length > MAX_MERGED_TILE_COLUMNS) {
+    return selectNewest(condition, rowCount);
+  }
+  const scans = columns.map(
+    (x) => sql`(${selectNewest(sql`${tileOf(sql`lng_steps`)} = ${x} AND ${condition}`, rowCount)})`,
+  );
+  return sql`SELECT * FROM (${sql.join(scans, sql` UNION ALL `)}) r ${NEWEST_FIRST} LIMIT ${rowCount}`;
+}
 
 /** The rows of `reports` that make up a slice of the portal's list. */
 function portalSlice(filter: ReportFilter, { after, limit }: Slice<PortalKey>): Sql {
@@ -59,13 +76,11 @@ function portalSlice(filter: ReportFilter, { after, limit }: Slice<PortalKey>): 
       < (${after[0]}, (SELECT at FROM submissions WHERE report_id = ${after[1]}), ${after[1]})`,
   );
   const listCondition = allOf(rangeCondition, ofKind(filter));
-  const selectNewest = (condition: Sql, rowCount: number): Sql =>
-    sql`SELECT * FROM reports WHERE ${condition} ${NEWEST_FIRST} LIMIT ${rowCount}`;
   if (!filter.bbox) return selectNewest(listCondition, limit);
 
   const boxes = stepsWithin(filter.bbox);
   return selectFilteredPage({
-    selectNextRows: (rowCount) => selectNewest(rangeCondition, rowCount),
+    selectNextRows: (rowCount) => selectNewestAround(boxes, rangeCondition, rowCount),
     scanLimit: limit * MAX_SCANNED_PAGES,
     condition: allOf(onSteps(boxes), ofKind(filter)),
     indexedIds: sql`${selectIdsInBoxes(boxes, listCondition)} ${NEWEST_FIRST}`,

@@ -3,10 +3,7 @@ import { municipalityRef } from "../municipalities/store";
 
 // Select lists over `reports r`, named as the API names its fields.
 
-export const CATEGORY_REF = sql`(
-  SELECT json_build_object('id', c.id, 'name', c.name, 'icon', c.icon)
-  FROM categories c WHERE c.id = r.category_id
-)`;
+export const CATEGORY_REF = sql`(SELECT c.ref FROM categories c WHERE c.id = r.category_id)`;
 
 /** A `ReportSummary`. */
 export const SUMMARY_COLUMNS = sql`

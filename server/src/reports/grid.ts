@@ -30,6 +30,15 @@ export function stepsAround(bbox: Bbox): Bbox[] {
   return splitBbox(bbox).map((side) => side.map(toPublicSteps) as Bbox);
 }
 
+/** The `x` of every tile that `boxes`, in public steps, intersect. */
+export function listTileColumns(boxes: Bbox[]): number[] {
+  const columns = new Set<number>();
+  for (const [west, , east] of boxes) {
+    for (let x = west >> TILE_LEVEL; x <= east >> TILE_LEVEL; x++) columns.add(x);
+  }
+  return [...columns];
+}
+
 export function onSteps(boxes: Bbox[]): Sql {
   return inBoxes(boxes, sql`lng_steps`, sql`lat_steps`);
 }

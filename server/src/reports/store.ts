@@ -1,18 +1,18 @@
-import {
-  STATUSES,
-  type Message,
-  type OwnReport,
-  type Report,
-  type Sighting,
-  type Status,
-  type StatusCounts,
-  type StatusEvent,
+import type {
+  Message,
+  OwnReport,
+  Report,
+  Sighting,
+  Status,
+  StatusCounts,
+  StatusEvent,
 } from "@townmend/core";
 import { sql } from "kysely";
 import type { Database } from "../database/connect";
 import type { NewReportRow, ReportRow, SubmissionRow } from "../database/tables";
 import type { ReportKey, Slice } from "../paging";
 import { FILE_COLUMNS, OWN_COLUMNS } from "./columns";
+import { sumByStatus } from "./counts";
 
 /** With the name of the municipality that held the report at the time. */
 type Attributed<Event> = Event & { municipalityName: string };
@@ -113,16 +113,12 @@ export function sqlReportStore(db: Database): ReportStore {
       return rows;
     },
 
-    countOwn: (userId) =>
-      db
-        .selectFrom("reports")
-        .select(
-          STATUSES.map((status) =>
-            sql<number>`count(*) FILTER (WHERE status = ${sql.lit(status)})`.as(status),
-          ),
-        )
-        .where("userId", "=", userId)
-        .executeTakeFirstOrThrow(),
+    async countOwn(userId) {
+      const { rows } = await sql<{ status: Status; count: number }>`
+        SELECT status, count(*) FROM reports WHERE user_id = ${userId} GROUP BY status
+      `.execute(db);
+      return sumByStatus(rows);
+    },
 
     async foldCounts() {
       const fold = db.selectNoFrom(sql<number>`fold_counts(${CHANGES_PER_FOLD})`.as("taken"));

@@ -45,6 +45,25 @@ export default function portal(world) {
     });
   });
 
+  it("counts no report for the nil UUID as a category", async () => {
+    const town = await world.town();
+    await plantReport(world.store, town);
+    const category = "00000000-0000-0000-0000-000000000000";
+    assert.deepEqual(await cellsOf({ category, zoom: 2 }), []);
+  });
+
+  it("lists the reports of a small box behind many newer ones outside it", async () => {
+    const town = await world.town();
+    const inside = await plantReport(world.store, town, {
+      submittedAt: "2027-01-01T12:00:00.000Z",
+    });
+    for (let index = 0; index < 130; index++) {
+      await plantReport(world.store, town, { lat: town.lat + 0.01 });
+    }
+    const bbox = [town.lng - 0.002, town.lat - 0.002, town.lng + 0.002, town.lat + 0.002];
+    assert.deepEqual(idsOf(await listed({ bbox }, 1)), [inside.id]);
+  });
+
   it("tells the public fields and nothing else, in every reply and cursor", async () => {
     const [town, citizen, other] = [
       await world.town(),
