@@ -1,5 +1,5 @@
 import { useQuery, skipToken, type UseQueryResult } from "@tanstack/react-query";
-import { PAGE_SIZE, type CellsQuery, type Point } from "@townmend/core";
+import { PAGE_SIZE, type CellsQuery, type Point, type PublicReport } from "@townmend/core";
 import { useMemo } from "react";
 import type { MapMarker } from "@/components/map/types";
 import { ZOOM } from "@/constants/map";
@@ -24,28 +24,39 @@ const ZOOM_STEP = 2;
 
 const keyOf = ({ lat, lng }: Point): string => `${lat} ${lng}`;
 
-/** The cells of a view. If one page holds all their reports, a lone report is shown as itself. */
+/** Makes one cell for each rounded point. A point with a single report shows that report. */
+function groupByPoint(reports: PublicReport[]): PortalCell[] {
+  const cells = new Map<string, PortalCell>();
+  for (const report of reports) {
+    const { id, lat, lng, status } = report;
+    const key = keyOf(report);
+    const count = (cells.get(key)?.count ?? 0) + 1;
+    const details =
+      count === 1
+        ? { label: PORTAL.marker(report), status, reportId: id }
+        : { label: MAP.reports(count) };
+    cells.set(key, { key, lat, lng, count, isSpot: true, ...details });
+  }
+  return [...cells.values()];
+}
+
+/**
+ * The cells of a view. If one page holds all their reports, those replace the server's cells, so
+ * that pressing a cluster zooms in exactly as far as it takes to split it.
+ */
 async function readCells(http: Http, { zoom, ...filter }: CellsQuery): Promise<PortalCell[]> {
   const { items: cells } = await fetchCells(http, { ...filter, zoom });
   const total = cells.reduce((sum, { count }) => sum + count, 0);
-  const fitsPage = total > 0 && total <= PAGE_SIZE.max;
-  const reports = fitsPage
-    ? (await fetchPublicReports(http, { ...filter, limit: total })).items
-    : [];
-
-  return cells.map((cell) => {
-    const key = keyOf(cell);
-    const known = reports.filter((report) => keyOf(report) === key);
-    const lone = cell.count === 1 ? known[0] : undefined;
-    return {
-      ...cell,
-      key,
-      isSpot: cell.count === 1 || cell.count === known.length || zoom >= ZOOM.close,
-      label: lone ? PORTAL.marker(lone) : MAP.reports(cell.count),
-      status: lone?.status,
-      reportId: lone?.id,
-    };
-  });
+  if (total > 0 && total <= PAGE_SIZE.max) {
+    const page = await fetchPublicReports(http, { ...filter, limit: PAGE_SIZE.max });
+    if (!page.nextCursor) return groupByPoint(page.items);
+  }
+  return cells.map((cell) => ({
+    ...cell,
+    key: keyOf(cell),
+    isSpot: cell.count === 1 || zoom >= ZOOM.close,
+    label: MAP.reports(cell.count),
+  }));
 }
 
 export function usePortalMarkers(
@@ -71,8 +82,8 @@ export function usePortalMarkers(
   );
 
   const markers = useClusterMarkers(cells, { view, goTo }, ([{ lat, lng, ...cell }]) => {
-    if (cell.reportId) change({ reportId: cell.reportId });
-    else if (cell.isSpot) change({ spot: { lat, lng } });
+    if (cell.reportId) change({ reportId: cell.reportId, spot: undefined });
+    else if (cell.isSpot) change({ reportId: undefined, spot: { lat, lng } });
     else if (view)
       goTo({ centre: { lat, lng }, zoom: Math.min(view.zoom + ZOOM_STEP, ZOOM.close) });
   });

@@ -1,9 +1,7 @@
-import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import type { ScreenProps } from "@/app/navigation/routes";
 import { PortalBody } from "@/components/portal/PortalBody";
 import { PortalHeader } from "@/components/portal/PortalHeader";
-import { PortalSheet } from "@/components/portal/PortalSheet";
 import { Pending } from "@/components/ui/Pending";
 import { ScreenFrame } from "@/components/ui/Screen";
 import { usePortalState } from "@/hooks/use-portal-state";
@@ -13,12 +11,10 @@ export function PortalScreen({ route }: ScreenProps<"Portal">): ReactNode {
   const portal = usePortalState(route.params);
   const coverage = useCoverage(portal);
   const start = portal.camera ?? coverage.data;
-  const showsSheet = useIsFocused() && Boolean(portal.reportId ?? portal.spot);
   return (
     <ScreenFrame>
       <PortalHeader portal={portal} />
       {start ? <PortalBody portal={portal} start={start} /> : <Pending query={coverage} />}
-      {showsSheet && <PortalSheet portal={portal} />}
     </ScreenFrame>
   );
 }

@@ -31,7 +31,7 @@ export function PortalHeader({ portal }: { portal: Portal }): ReactNode {
             )}
           </Column>
         </Row>
-        <Row gap={2}>
+        <Row gap={2} style={styles.actions}>
           <IconButton icon="open-in-new" label={PORTAL.openInBrowser} onPress={openInBrowser} />
           {isVisitor && <Button look="plain" label={PORTAL.signIn} onPress={signIn} />}
         </Row>
@@ -49,4 +49,5 @@ const styles = StyleSheet.create({
     paddingLeft: SIZE.pagePadding,
     paddingRight: 12,
   },
+  actions: { marginLeft: "auto" },
 });

@@ -32,7 +32,11 @@ export function PortalList({ portal, bbox, cover }: Props): ReactNode {
         items={query.data ?? []}
         header={<Section title={PORTAL.listTitle} />}
         renderItem={(report) => (
-          <PublicReportRow report={report} onPress={() => portal.change({ reportId: report.id })} />
+          <PublicReportRow
+            report={report}
+            current={report.id === portal.reportId}
+            onPress={() => portal.change({ reportId: report.id, spot: undefined })}
+          />
         )}
         empty={<StateMessage icon="travel-explore" {...noReports(portal)} />}
       />

@@ -6,16 +6,17 @@ import { Banner, FailureBanner } from "@/components/ui/Banner";
 import { RADIUS, SHADOW, SIZE } from "@/constants/theme";
 import { COMMON } from "@/constants/wording/common";
 import { PORTAL } from "@/constants/wording/portal";
+import { useBottomClearance, useIsWide } from "@/hooks/use-layout";
 import type { MapViewState } from "@/hooks/use-map-view";
 import { usePortalMarkers } from "@/hooks/use-portal-markers";
 import type { Portal } from "@/hooks/use-portal-state";
 import { themed, useColors } from "@/hooks/use-theme";
 import { noReports } from "./no-reports";
+import { ACTIONS_COVER } from "./PortalActions";
 
 interface Props {
   portal: Portal;
   map: MapViewState;
-  inset: number;
   /** Floats over the top of the map. */
   children: ReactNode;
 }
@@ -32,11 +33,14 @@ function noticeFor(portal: Portal, query: UseQueryResult, isEmpty: boolean): Rea
   return <Banner tone="info" title={title} text={hint} actions={[action]} />;
 }
 
-export function PortalMap({ portal, map, inset, children }: Props): ReactNode {
+export function PortalMap({ portal, map, children }: Props): ReactNode {
   const styles = useStyles();
   const { link } = useColors();
   const { markers, query } = usePortalMarkers(portal, map);
-  const notice = noticeFor(portal, query, markers.length === 0);
+  const inset = useBottomClearance() + ACTIONS_COVER;
+  // On a wide screen, the list beside the map already shows the empty and offline states.
+  const showsNotice = !useIsWide() || query.isError;
+  const notice = showsNotice && noticeFor(portal, query, markers.length === 0);
   return (
     <>
       <View style={styles.floating}>

@@ -17,9 +17,11 @@ import { STATUS_ICONS } from "@/constants/map";
 import { RADIUS } from "@/constants/theme";
 import { COMMON, STATUS_NAMES } from "@/constants/wording/common";
 import { PORTAL } from "@/constants/wording/portal";
+import { useIsWide } from "@/hooks/use-layout";
 import { usePortalReport, usePortalReports } from "@/hooks/use-portal-reports";
 import type { Portal } from "@/hooks/use-portal-state";
 import { formatDay } from "@/utils/dates";
+import { MapPanel } from "./MapPanel";
 
 const GONE = <StateMessage icon="visibility-off" title={PORTAL.goneTitle} hint={PORTAL.goneHint} />;
 
@@ -86,6 +88,8 @@ export function PortalSheet({
   const atSpot = usePortalReports(filter, spot && [spot.lng, spot.lat, spot.lng, spot.lat]);
   const openId = reportId ?? (atSpot.data?.length === 1 ? atSpot.data[0]?.id : undefined);
   const report = usePortalReport(openId);
+  const isWide = useIsWide();
+  const Container = isWide ? MapPanel : Sheet;
 
   function content(): ReactNode {
     if (!openId) return <SpotReports query={atSpot} onOpen={(id) => change({ reportId: id })} />;
@@ -94,12 +98,14 @@ export function PortalSheet({
   }
 
   return (
-    <Sheet
+    // A new key for each report moves the focus to the panel again, and resets its scroll position.
+    <Container
+      key={isWide ? reportId : undefined}
       title={openId ? (report.data?.category.name ?? PORTAL.reportTitle) : PORTAL.spotTitle}
       onClose={() => change(reportId ? { reportId: undefined } : { spot: undefined })}
     >
       {content()}
-    </Sheet>
+    </Container>
   );
 }
 

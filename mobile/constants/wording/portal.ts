@@ -36,7 +36,7 @@ export const PORTAL = {
   photo: (category: string): string => `Photo of the report: ${category}`,
   municipality: "Municipality",
   reportedOn: "Date reported",
-  approximate: "The place on the map is rounded to about 100 m.",
+  approximate: "The place on the map is rounded to about 100\u00A0m.",
   goneTitle: "No longer on the portal",
   goneHint: "This report was deleted or taken off the portal.",
 };
