@@ -40,7 +40,7 @@ export function Backdrop({ markers, pin, inset }: Props): ReactNode {
   return (
     <>
       <Ground scenery={scenery} />
-      <Names scenery={scenery} obstacles={obstacles} interest={tip} />
+      <Names scenery={scenery} obstacles={obstacles} interest={tip} isOverTiles={Boolean(tiles)} />
       {tiles?.credit ? (
         <Text variant="caption" color="muted" style={[styles.credit, { bottom: inset }]}>
           {tiles.credit}

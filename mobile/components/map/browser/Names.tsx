@@ -23,12 +23,15 @@ function measure(text: string, kind: NameKind): number {
 
 interface Props extends Pick<NameSetting, "obstacles" | "interest"> {
   scenery: Scenery;
+  /** The operator's tiles have no dark theme, so labels over them keep the light one. */
+  isOverTiles: boolean;
 }
 
 /** The names of towns and streets, set anew for each view so that none is cut off at its edge. */
-export function Names({ scenery, obstacles, interest }: Props): ReactNode {
+export function Names({ scenery, obstacles, interest, isOverTiles }: Props): ReactNode {
   const { map, view } = useStage();
-  const colors = MAP_COLORS[useScheme()];
+  const scheme = useScheme();
+  const colors = MAP_COLORS[isOverTiles ? "light" : scheme];
   const [sheet] = useState(() => document.createElementNS("http://www.w3.org/2000/svg", "svg"));
 
   useLayoutEffect(() => {
