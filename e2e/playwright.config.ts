@@ -3,6 +3,7 @@ import { chromiumOptions } from "./support/chromium";
 
 export default defineConfig({
   testMatch: "*.spec.ts",
+  testIgnore: "real-data/**",
   globalSetup: "./support/camera-file.ts",
   fullyParallel: true,
   workers: 2,

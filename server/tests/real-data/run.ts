@@ -9,10 +9,20 @@ if (!DATA_DIR || !existsSync(DATA_DIR)) {
   process.exit(1);
 }
 
-const tests = readdirSync(import.meta.dirname).filter((file) => file.endsWith(".test.ts"));
-const { status } = spawnSync(
-  process.execPath,
-  ["--import", "tsx", "--test", "--test-reporter=spec", ...tests],
-  { cwd: import.meta.dirname, env: { ...process.env, DATA_DIR }, stdio: "inherit" },
-);
-process.exitCode = status ?? 1;
+const ROOT = resolve(import.meta.dirname, "../../..");
+
+/** Runs a shell command with DATA_DIR set, and returns whether it exited with status 0. */
+function runCommand(command, cwd) {
+  const env = { ...process.env, DATA_DIR };
+  return spawnSync(command, { cwd, env, shell: true, stdio: "inherit" }).status === 0;
+}
+
+const testFiles = readdirSync(import.meta.dirname).filter((file) => file.endsWith(".test.ts"));
+const passed =
+  runCommand(
+    `node --import tsx --test --test-reporter=spec ${testFiles.join(" ")}`,
+    import.meta.dirname,
+  ) &&
+  runCommand("npm run build", ROOT) &&
+  runCommand("npm test -w e2e -- --config real-data/playwright.config.ts", ROOT);
+process.exitCode = passed ? 0 : 1;
