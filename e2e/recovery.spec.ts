@@ -6,6 +6,7 @@ import {
   expectScore,
   field,
   goToTab,
+  movePinToMunicipality,
   signIn,
   submitReport,
   tap,
@@ -55,9 +56,7 @@ test("editing a rejected report does not overwrite another draft", async ({
   citizen,
   open,
 }) => {
-  // About 2 m west of the municipality's boundary.
-  const outsideBoundary = { lat: town.lat, lng: town.bbox[0] - 0.00003 };
-  const page = await open("home", { as: citizen, at: outsideBoundary });
+  const page = await open("home", { as: citizen, at: { lat: 0, lng: 0 } });
   await draftReport(page, "Litter");
   await Promise.all([page.waitForResponse(/\/categories/), page.goto("home")]);
   await expect(button(page, "Continue")).toBeVisible();
@@ -67,9 +66,7 @@ test("editing a rejected report does not overwrite another draft", async ({
   await page.context().setOffline(false);
   await expect(text(page, "This area is not covered yet")).toBeVisible();
   await tap(page, "Edit");
-  await page.getByRole("searchbox", { name: "Find a municipality" }).fill(town.name);
-  await tap(page, town.name);
-  await tap(page, "Place pin at map centre");
+  await movePinToMunicipality(page, town.name);
   await submitReport(page);
 
   await tap(page, "Back");

@@ -1,7 +1,15 @@
 import { offsetPoint } from "@townmend/core";
 import { at } from "@townmend/dev/demo/towns";
 import { expect, test } from "./support/fixtures";
-import { button, draftReport, setDevicePosition, submitReport, tap, text } from "./support/steps";
+import {
+  button,
+  draftReport,
+  movePinToMunicipality,
+  setDevicePosition,
+  submitReport,
+  tap,
+  text,
+} from "./support/steps";
 
 /** In Alderwick, 3 m west of its boundary with Brackenford. */
 const NEAR_BOUNDARY = at(597, 0);
@@ -22,10 +30,7 @@ test("Submit requires a pin when location is denied", async ({ citizen, open }) 
 test("a manual pin is sent with accuracyM 0", async ({ citizen, open }) => {
   const page = await open("home", { as: citizen });
   await draftReport(page);
-  await page.getByRole("searchbox", { name: "Find a municipality" }).fill("mere");
-  await tap(page, "Little Mere");
-  await tap(page, "Place pin at map centre");
-  await expect(text(page, "Goes to Little Mere")).toBeVisible();
+  await movePinToMunicipality(page, "Little Mere");
   await submitReport(page);
   expect(await getLatestReport(citizen)).toMatchObject({ accuracyM: 0, locality: "Little Mere" });
 });
@@ -37,10 +42,9 @@ test("a pin outside coverage can be moved to a municipality found by name", asyn
 }) => {
   const page = await open("home", { as: citizen, at: { lat: 0, lng: 0 } });
   await draftReport(page);
-  await page.getByRole("searchbox", { name: "Find a municipality" }).fill(town.name);
-  await tap(page, town.name);
-  await tap(page, "Place pin at map centre");
-  await expect(text(page, `Goes to ${town.name}`)).toBeVisible();
+  await movePinToMunicipality(page, town.name);
+  await submitReport(page);
+  expect((await getLatestReport(citizen)).municipality.name).toBe(town.name);
 });
 
 for (const accuracyM of [8, 150]) {

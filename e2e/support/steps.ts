@@ -64,3 +64,12 @@ export async function submitReport(page) {
   await tap(page, "Submit");
   await expect(entries(page, "Progress")).toHaveText([/^Submitted/]);
 }
+
+/** On Review, finds a municipality by name and places the pin at its centre. */
+export async function movePinToMunicipality(page, name) {
+  await page.getByRole("searchbox", { name: "Find a municipality" }).fill(name);
+  await tap(page, name);
+  await expect(page.locator(".leaflet-zoom-anim")).toHaveCount(0);
+  await tap(page, "Place pin at map centre");
+  await expect(text(page, `Goes to ${name}`)).toBeVisible();
+}

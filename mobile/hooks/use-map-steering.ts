@@ -22,15 +22,16 @@ export function useMapSteering(
 
   const focusKey = JSON.stringify(focus);
   const followedKey = useRef<string>(undefined);
-  const follow = useEffectEvent(() => {
+  const updateCamera = useEffectEvent(() => {
     if (!view) return;
-    const { centre, zoom } =
-      followedKey.current === focusKey ? view : cameraFor(focus, view, inset);
-    followedKey.current = focusKey;
-    const isPinHidden = pin && !isPinVisible(pin, { ...view, centre, zoom });
-    const camera = { centre: isPinHidden ? pin : centre, zoom };
-    if (!isSameCamera(camera, view)) moveTo(camera);
+    if (followedKey.current !== focusKey) {
+      followedKey.current = focusKey;
+      const camera = cameraFor(focus, view, inset);
+      if (!isSameCamera(camera, view)) moveTo(camera);
+    } else if (pin && !isPinVisible(pin, view)) {
+      moveTo({ centre: pin, zoom: view.zoom });
+    }
   });
   const hasView = view !== undefined;
-  useEffect(() => follow(), [hasView, focusKey, pin?.lat, pin?.lng]);
+  useEffect(() => updateCamera(), [hasView, focusKey, pin?.lat, pin?.lng]);
 }

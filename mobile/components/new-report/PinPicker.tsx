@@ -1,4 +1,4 @@
-import { offsetPoint, UNKNOWN_ADDRESS, type Point } from "@townmend/core";
+import { offsetPoint, UNKNOWN_ADDRESS, type Municipality, type Point } from "@townmend/core";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { TownMap } from "@/components/map/TownMap";
@@ -51,6 +51,12 @@ export function PinPicker({ pin }: { pin: Pin | null }): ReactNode {
   const placeByHand = ({ lat, lng }: Point): void => change({ pin: { lat, lng, accuracyM: 0 } });
   const lost = !pin || place.data?.municipality === null;
 
+  function showMunicipality(municipality: Municipality): void {
+    setFocus({ centre: municipality.centre, zoom: 15 });
+    // The map calls onViewChange only after its animation ends.
+    setCentre(municipality.centre);
+  }
+
   return (
     <Section title={PIN.title}>
       <RowGroup>
@@ -91,11 +97,7 @@ export function PinPicker({ pin }: { pin: Pin | null }): ReactNode {
       </RowGroup>
       <PinAdvice pin={pin} />
       <LateFixOffer pin={pin} />
-      {lost && (
-        <MunicipalityFinder
-          onPick={(municipality) => setFocus({ centre: municipality.centre, zoom: 15 })}
-        />
-      )}
+      {lost && <MunicipalityFinder onPick={showMunicipality} />}
     </Section>
   );
 }
