@@ -59,9 +59,15 @@ export default defineConfig(
   },
   { files: ["**/mobile/tests/**"], languageOptions: { globals: globals.jest } },
   // Playwright requires a fixture's first parameter to be a pattern, even an empty one.
-  { files: ["e2e/**"], rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] } },
+  {
+    files: ["e2e/**"],
+    rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
+  },
   // Only the app's bundler inlines settings.
-  { ignores: ["**/mobile/**"], rules: { "expo/no-env-var-destructuring": "off", "expo/no-dynamic-env-var": "off" } },
+  {
+    ignores: ["**/mobile/**"],
+    rules: { "expo/no-env-var-destructuring": "off", "expo/no-dynamic-env-var": "off" },
+  },
   mayNotImport("core", ["server", "mobile", "dev", "e2e", "bench"]),
   mayNotImport("server", ["mobile", "dev", "e2e", "bench"]),
   mayNotImport("mobile", ["server", "dev", "e2e", "bench"]),

@@ -13,7 +13,6 @@ const SETTINGS = {
 
 const test = base.extend({
   /** Generates a platform's native project in a copy of the app, and gives a reader of its files. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   async prebuild({}, provide) {
     const cwd = await mkdtemp(join(tmpdir(), "townmend-"));
     for (const name of ["app.config.js", "package.json", "assets"]) {

@@ -31,7 +31,7 @@ export interface PositionSource {
   watch(onFix: (fix: Fix) => void, onDeniedOrOff: () => void): () => void;
 }
 
-export interface PushMessage {
+interface PushMessage {
   reportId: string;
   /** True when the citizen tapped the notification, false when it only arrived. */
   opened: boolean;

@@ -24,5 +24,5 @@ const passed =
     import.meta.dirname,
   ) &&
   runCommand("npm run build", ROOT) &&
-  runCommand("npm test -w e2e -- --config real-data/playwright.config.ts", ROOT);
+  runCommand("npm exec -w e2e -- playwright test --config real-data/playwright.config.ts", ROOT);
 process.exitCode = passed ? 0 : 1;
