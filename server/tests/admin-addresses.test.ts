@@ -39,6 +39,11 @@ describe("addresses import", () => {
     });
   }
 
+  it("reads the NUMBER 12.0 as 12", async () => {
+    await load(csv("1,1,12.0,Quay,"));
+    assert.deepEqual(await stored(), ["12 Quay|1|1"]);
+  });
+
   it("lists the rows without a street or position", async () => {
     assert.match(await load(csv("1,1,5,,", "1,2,1,Quay,", ",,2,Quay,")), /2 \(row 2, 4\)/);
     assert.equal((await operator.place(1, 2)).address, "Near 1 Quay");

@@ -16,6 +16,8 @@ type Column = keyof typeof HEADERS;
 const REQUIRED: Column[] = ["LON", "LAT", "STREET"];
 const OPTIONAL: Column[] = ["NUMBER", "CITY"];
 const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+/** The “.0” of “12.0”, which is how a floating-point column exports a house number. */
+const ZERO_FRACTION = /(?<=^\d+)[.,]0$/;
 const MAX_LISTED_ROWS = 10;
 
 const indexOf = (cells: string[], column: Column): number =>
@@ -48,7 +50,7 @@ function addressReader(header: string[]): (row: CsvRow) => AddressPoint | undefi
     }
     const [lon, lat, street, house, city] = columns.map((index) => tidy(cells[index] ?? ""));
     if (!lon || !lat || !street || HEADERS.LON.test(lon)) return undefined;
-    const label = house ? `${house} ${street}` : street;
+    const label = house ? `${house.replace(ZERO_FRACTION, "")} ${street}` : street;
     if (textLength(label) > MAX_NAME_LENGTH || textLength(city ?? "") > MAX_NAME_LENGTH) {
       throw new Error(
         `Row ${number}: NUMBER with STREET, or CITY, exceeds ${MAX_NAME_LENGTH} characters.`,
