@@ -1,10 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { IconButton } from "@/components/ui/Button";
-import { Row } from "@/components/ui/Layout";
-import { Text } from "@/components/ui/Text";
-import { RADIUS, SHADOW } from "@/constants/theme";
-import { COMMON } from "@/constants/wording/common";
+import { DialogHeader } from "@/components/ui/Sheet";
+import { RADIUS, SHADOW, SIZE } from "@/constants/theme";
 import { usePanelFocus } from "@/hooks/use-panel-focus";
 import { useShortcuts } from "@/hooks/use-shortcuts";
 import { themed } from "@/hooks/use-theme";
@@ -23,12 +20,7 @@ export function MapPanel({ title, onClose, children }: Props): ReactNode {
   return (
     <View style={styles.bounds}>
       <View ref={panelRef} role="dialog" aria-label={title} tabIndex={-1} style={styles.panel}>
-        <Row spread style={styles.header}>
-          <Text variant="title" role="heading" aria-level={2} numberOfLines={3}>
-            {title}
-          </Text>
-          <IconButton icon="close" label={COMMON.close} onPress={onClose} />
-        </Row>
+        <DialogHeader title={title} onClose={onClose} />
         <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
@@ -56,6 +48,5 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.page,
     boxShadow: SHADOW.floating,
   },
-  header: { paddingTop: 8, paddingLeft: 16, paddingRight: 6 },
-  content: { gap: 14, padding: 16, paddingTop: 4 },
+  content: { gap: 14, padding: SIZE.pagePadding, paddingTop: 4 },
 }));

@@ -61,18 +61,25 @@ export function SheetModal({ title, onClose, children }: ModalProps): ReactNode 
   );
 }
 
+export function DialogHeader({ title, onClose }: Omit<ModalProps, "children">): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row spread style={styles.header}>
+      <Text variant="title" role="heading" aria-level={2} numberOfLines={3}>
+        {title}
+      </Text>
+      <IconButton icon="close" label={COMMON.close} onPress={onClose} />
+    </Row>
+  );
+}
+
 export function SheetContent({ title, onClose, footer, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.sheet, isWide ? styles.dialog : { paddingBottom: bottom }]}>
-      <Row spread style={styles.header}>
-        <Text variant="title" role="heading" aria-level={2} numberOfLines={3}>
-          {title}
-        </Text>
-        <IconButton icon="close" label={COMMON.close} onPress={onClose} />
-      </Row>
+      <DialogHeader title={title} onClose={onClose} />
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
