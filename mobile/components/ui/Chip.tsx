@@ -79,7 +79,12 @@ export function ChipGroup({ label, children }: { label: string; children: ReactN
 }
 
 const useStyles = themed((colors) => ({
-  target: { justifyContent: "center", borderRadius: RADIUS.pill, maxWidth: "100%" },
+  target: {
+    justifyContent: "center",
+    paddingVertical: 4,
+    borderRadius: RADIUS.pill,
+    maxWidth: "100%",
+  },
   pill: {
     minHeight: 36,
     paddingHorizontal: 12,

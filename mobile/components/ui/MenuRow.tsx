@@ -79,8 +79,8 @@ export function SwitchRow({ value, onChange, ...row }: SwitchProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: 14, paddingVertical: 11 },
-  text: { marginLeft: 12, marginRight: 6 },
+  row: { paddingHorizontal: 12, paddingVertical: 11 },
+  text: { marginLeft: 12, marginRight: 4 },
   // The card around the row would cut off a focus ring drawn outside it.
   inset: { outlineOffset: -3 },
   switch: { height: 28 },
