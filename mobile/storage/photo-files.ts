@@ -9,22 +9,22 @@ export interface PhotoFiles {
 }
 
 // The system empties the cache folder when it likes, but never the documents folder.
-const folder = (): Directory => new Directory(Paths.document, "unsent-photos");
+const getPhotoDirectory = (): Directory => new Directory(Paths.document, "unsent-photos");
 
 export const photoFiles: PhotoFiles = {
   async keep(name, uri) {
-    folder().create({ idempotent: true });
+    getPhotoDirectory().create({ idempotent: true });
     // Unlike a copy, a move needs no free space and cannot leave a partial file.
-    await new File(uri).move(new File(folder(), name));
+    await new File(uri).move(new File(getPhotoDirectory(), name));
   },
 
   async locate(name) {
-    const file = new File(folder(), name);
+    const file = new File(getPhotoDirectory(), name);
     return file.exists ? file.uri : undefined;
   },
 
   async remove(name) {
-    const file = new File(folder(), name);
+    const file = new File(getPhotoDirectory(), name);
     if (file.exists) file.delete();
   },
 };

@@ -15,32 +15,32 @@ RETURN upper(value COLLATE "und-x-icu");
 CREATE FUNCTION search_text(address text, note text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN caseless(address || E'\n' || coalesce(note, ''));
 
--- Three characters from each position of a text. Unlike pg_trgm's, these also find one or two
--- characters, which make a word in Chinese or Japanese, and each municipality has its own.
-CREATE FUNCTION trigrams(municipality_id uuid, value text, count integer) RETURNS text[]
+-- The first `trigram_count` trigrams of `value`, each prefixed with part of `municipality_id`.
+-- Unlike pg_trgm, a prefix query on them supports terms of one or two characters, as in CJK text.
+CREATE FUNCTION build_trigrams(municipality_id uuid, value text, trigram_count integer) RETURNS text[]
 LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
 DECLARE
   prefix text := left(municipality_id::text, 4);
 BEGIN
-  RETURN ARRAY(SELECT prefix || substr(value, generate_series(1, count), 3));
+  RETURN ARRAY(SELECT prefix || substr(value, generate_series(1, trigram_count), 3));
 END $$;
 
-CREATE FUNCTION search_keys(municipality_id uuid, value text) RETURNS tsvector
+CREATE FUNCTION build_search_keys(municipality_id uuid, value text) RETURNS tsvector
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN array_to_tsvector(trigrams(municipality_id, value, length(value)));
+RETURN array_to_tsvector(build_trigrams(municipality_id, value, length(value)));
 
--- Matches the keys of every text that holds `sought`, and of a few others.
-CREATE FUNCTION search_query(municipality_id uuid, sought text) RETURNS tsquery
+-- Matches the keys of every text that contains `search_term`. False positives are possible.
+CREATE FUNCTION build_search_query(municipality_id uuid, search_term text) RETURNS tsquery
 LANGUAGE sql IMMUTABLE PARALLEL SAFE RETURN (
   SELECT string_agg(
-    format($$'%s'%s$$, regexp_replace(trigram, $$['\\]$$, '\&\&', 'g'), CASE WHEN length(sought) < 3 THEN ':*' END),
+    format($$'%s'%s$$, regexp_replace(trigram, $$['\\]$$, '\&\&', 'g'), CASE WHEN length(search_term) < 3 THEN ':*' END),
     ' & '
   )::tsquery
-  FROM unnest(trigrams(municipality_id, sought, greatest(1, length(sought) - 2))) trigram
+  FROM unnest(build_trigrams(municipality_id, search_term, greatest(1, length(search_term) - 2))) trigram
 );
 
 -- Every search reads through the list of entries not yet merged, so that list is kept short.
-CREATE INDEX reports_by_text ON reports USING gin (search_keys(municipality_id, search_text(address, note)))
+CREATE INDEX reports_by_text ON reports USING gin (build_search_keys(municipality_id, search_text(address, note)))
 WITH (gin_pending_list_limit = 256);
 
 -- The portal. A tile is 2^8 public steps wide, and a box is read one column of tiles at a time.

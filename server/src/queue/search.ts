@@ -60,8 +60,8 @@ export function queueSlice(search: QueueSearch, { after, limit }: Slice<ReportKe
   const selectNextRows = (rows: number): Sql => selectInOrder(search, { after, limit: rows });
   const candidates = q
     ? sql`SELECT * FROM reports WHERE reference = ${reference}
-        OR search_keys(municipality_id, search_text(address, note))
-          @@ (SELECT search_query(${municipalityId}, caseless(${q})))`
+        OR build_search_keys(municipality_id, search_text(address, note))
+          @@ (SELECT build_search_query(${municipalityId}, caseless(${q})))`
     : bbox && selectReportsByIds(selectIdsInBoxes(stepsAround(bbox), ofKind(search)));
   if (!candidates) return selectNextRows(limit);
 

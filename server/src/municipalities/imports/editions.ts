@@ -3,18 +3,18 @@ import type { Database } from "../../database/connect";
 import { Refusal } from "../../refusal";
 import { inImport } from "./transaction";
 
-/** Addresses and streets have no ids. `isMoved` matches a `fresh` row to an `old` one near it. */
+/** Addresses and streets have no ids. `isMoved` matches an `incoming` row to an `old` one near it. */
 const LAYERS = {
   addresses: {
     shape: sql`point`,
-    isMoved: sql`fresh.label = old.label AND coalesce(fresh.city, '') = coalesce(old.city, '')
-      AND fresh.point::geography <-> old.point::geography < 1000`,
+    isMoved: sql`incoming.label = old.label AND coalesce(incoming.city, '') = coalesce(old.city, '')
+      AND incoming.point::geography <-> old.point::geography < 1000`,
   },
   streets: {
     shape: sql`line`,
     // The Hausdorff distance excludes the adjacent block of the same street.
-    isMoved: sql`fresh.name = old.name AND fresh.line && ST_Expand(old.line, 0.001)
-      AND ST_HausdorffDistance(fresh.line, old.line) < ST_Length(old.line) / 2`,
+    isMoved: sql`incoming.name = old.name AND incoming.line && ST_Expand(old.line, 0.001)
+      AND ST_HausdorffDistance(incoming.line, old.line) < ST_Length(old.line) / 2`,
   },
 };
 type Layer = keyof typeof LAYERS;
@@ -50,13 +50,13 @@ async function removeCorrected(trx: Database, layer: Layer, importId: number): P
     trx,
   );
   const { shape, isMoved } = LAYERS[layer];
-  const freshRows = sql`SELECT FROM ${table} fresh WHERE fresh.import_id = ${sql.lit(importId)}`;
+  const incomingRows = sql`SELECT FROM ${table} incoming WHERE incoming.import_id = ${sql.lit(importId)}`;
   const hasSameFileName = sql`file_name = (SELECT file_name FROM imports WHERE id = ${importId})`;
   const conditions = [
-    sql`EXISTS (${freshRows} AND fresh.${shape} = old.${shape})`,
+    sql`EXISTS (${incomingRows} AND incoming.${shape} = old.${shape})`,
     // Limited to one file name, because two parts of a split file contain distinct, similar rows.
     sql`import_id = ANY (ARRAY(SELECT id FROM imports WHERE ${hasSameFileName}))
-      AND EXISTS (${freshRows} AND ${isMoved})`,
+      AND EXISTS (${incomingRows} AND ${isMoved})`,
     // What is left of the same file's last edition. The name alone would not tell: two towns may
     // each send an addresses.csv.
     sql`import_id = ANY (ARRAY(
