@@ -1,3 +1,4 @@
+import { canDelete } from "@townmend/core";
 import type { ReactNode } from "react";
 import { CitizenReport } from "@/components/report/CitizenReport";
 import { DuplicateWarning } from "@/components/report/DuplicateWarning";
@@ -26,7 +27,7 @@ function Detail({ id }: { id: string }): ReactNode {
           notice={
             <>
               {notice}
-              <DuplicateWarning report={report} />
+              {canDelete(report.status) && <DuplicateWarning report={report} />}
             </>
           }
           onBack={back}
